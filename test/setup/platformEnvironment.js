@@ -1,0 +1,4 @@
+const { testEnvironment } = require('jest-expo/jest-preset');
+const withTimeZoneControl = require('./withTimeZoneControl');
+
+module.exports = withTimeZoneControl(require(testEnvironment));
