@@ -1,0 +1,15 @@
+export type ImageSource = 'camera' | 'library';
+
+export type PickImageResult =
+  | { status: 'picked'; uri: string }
+  | { status: 'cancelled' }
+  | { status: 'denied' }
+  | { status: 'failed' };
+
+export interface ImagePicker {
+  /**
+   * A picked image is an upright JPEG in the cache, at most 2,048 pixels on its long edge and
+   * without metadata. The caller must move or delete it. Never rejects.
+   */
+  pickImage(source: ImageSource): Promise<PickImageResult>;
+}
