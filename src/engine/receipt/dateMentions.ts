@@ -1,0 +1,78 @@
+import type { Token } from './tokens';
+import { findMonths } from './vocabulary/dates';
+
+export interface DateMention {
+  /** As printed: 2 or 4 digits. */
+  year: string;
+  month: string;
+  day: string;
+  /** True for a form like 03/04/2027, where `day` is the first number but may be the month. */
+  isOrderUnknown: boolean;
+  start: number;
+  end: number;
+}
+
+const YEAR = String.raw`(?:19|20)\d\d|\d\d(?![\d:]|[.,]\d\d(?!:))`;
+// A further group with the same separator makes it a telephone or reference number.
+const NUMERIC_DATE = new RegExp(
+  String.raw`(?<!\d)(\d\d?) ?([./-]) ?(\d\d?) ?\2 ?(${YEAR})(?!\2\d)(?<!\d\2\1\2\3\2\4)`,
+  'g',
+);
+const YEAR_FIRST_DATE = /(?<!\d)((?:19|20)\d\d)([./-])(\d\d?)\2(\d\d?)(?!\d)/g;
+const COMPACT_DATE = /(?<=(?:date|datum|fecha)\D{1,10})(20\d\d)()(\d\d)(\d\d)(?!\d)/gi;
+
+const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er|º)?`;
+const DAY_BEFORE_MONTH = new RegExp(String.raw`(?<![\d:])${DAY}[ ./-]{0,3}(?:de |of )?$`, 'i');
+const YEAR_AFTER_MONTH = new RegExp(String.raw`^[ .,/'-]{0,3}(?:del? )?(${YEAR})`, 'i');
+const DAY_AND_YEAR_AFTER_MONTH = new RegExp(
+  String.raw`^[ ./-]{0,2}${DAY}[ .,/'-]{1,3}(${YEAR})`,
+  'i',
+);
+
+function getSpan(match: RegExpExecArray): { start: number; end: number } {
+  return { start: match.index, end: match.index + match[0].length };
+}
+
+function findNumericDates(text: string): DateMention[] {
+  const yearLastDates = [...text.matchAll(NUMERIC_DATE)].map((match) => {
+    const [, day = '', , month = '', year = ''] = match;
+    return { year, month, day, isOrderUnknown: true, ...getSpan(match) };
+  });
+  const yearFirstDates = [...text.matchAll(YEAR_FIRST_DATE), ...text.matchAll(COMPACT_DATE)].map(
+    (match) => {
+      const [, year = '', , month = '', day = ''] = match;
+      return { year, month, day, isOrderUnknown: false, ...getSpan(match) };
+    },
+  );
+  return [...yearLastDates, ...yearFirstDates];
+}
+
+function readNamedMonthDate(text: string, monthToken: Token, month: string): DateMention | null {
+  const textAfter = text.slice(monthToken.end);
+  const dayBefore = DAY_BEFORE_MONTH.exec(text.slice(0, monthToken.start));
+  const yearAfter = YEAR_AFTER_MONTH.exec(textAfter);
+  const dayAndYearAfter = DAY_AND_YEAR_AFTER_MONTH.exec(textAfter);
+
+  // In "Reg 2 Nov 14 2026" the 4-digit year shows that 14 is the day and 2 is unrelated.
+  if (dayAndYearAfter && (!dayBefore || dayAndYearAfter[2]?.length === 4)) {
+    const [{ length }, day = '', year = ''] = dayAndYearAfter;
+    const end = monthToken.end + length;
+    return { year, month, day, isOrderUnknown: false, start: monthToken.start, end };
+  }
+  if (!dayBefore || !yearAfter) return null;
+  const [, day = ''] = dayBefore;
+  const [{ length }, year = ''] = yearAfter;
+  const end = monthToken.end + length;
+  return { year, month, day, isOrderUnknown: false, start: dayBefore.index, end };
+}
+
+/** Everything in `text` that has the form of a date, left to right. It may not exist. */
+export function findDateMentions(text: string, tokens: readonly Token[]): DateMention[] {
+  const namedMonthDates = findMonths(tokens).flatMap(({ value, startIndex }) => {
+    const monthToken = tokens[startIndex];
+    return (monthToken && readNamedMonthDate(text, monthToken, value)) ?? [];
+  });
+  return [...findNumericDates(text), ...namedMonthDates].sort(
+    (first, second) => first.start - second.start,
+  );
+}

@@ -1,0 +1,87 @@
+import { listValues } from './phrases';
+import { readCents, type MoneyFormat, type Price } from './prices';
+import type { TextRow } from './textRows';
+import type { Token } from './tokens';
+import { findSummaryTerms } from './vocabulary/summary';
+
+export type SummaryKind =
+  | 'total'
+  | 'subtotal'
+  | 'due'
+  | 'tax'
+  | 'discount'
+  | 'tip'
+  | 'payment'
+  | 'change'
+  | 'rounding'
+  | 'informational';
+
+/** A labelled amount that is not an item, such as "Sales tax $3.30". */
+export interface SummaryEntry {
+  kind: SummaryKind;
+  cents: number;
+}
+
+/** For a label with several terms, the first of these wins: "Change due" is change. */
+const KINDS_BY_PRECEDENCE = [
+  'change',
+  'rounding',
+  'tip',
+  'discount',
+  'subtotal',
+  'tax',
+  'due',
+  'payment',
+  'total',
+] as const;
+
+export function classifyLabel(tokens: readonly Token[]): SummaryKind | null {
+  const terms = listValues(findSummaryTerms(tokens));
+  const kind = KINDS_BY_PRECEDENCE.find((candidate) => terms.includes(candidate));
+  if (!kind) return null;
+  if (terms.includes('informational')) return kind === 'discount' ? kind : 'informational';
+
+  // A qualifier turns "Total GST" into "Total incl. GST" or "Total excl. GST".
+  const firstKind = terms.find((term) => term !== 'including' && term !== 'excluding');
+  if (firstKind !== 'total' && firstKind !== 'due') return kind;
+  if (terms.includes('excluding')) return kind === 'tip' ? 'total' : 'subtotal';
+  return terms.includes('including') ? firstKind : kind;
+}
+
+/** A total may be a bare integer, as in "Total 408". */
+function readBareTotal({ tokens }: TextRow, format: MoneyFormat): SummaryEntry[] {
+  const [lastWord, number] = tokens.slice(-2);
+  if (!lastWord || number?.kind !== 'number' || classifyLabel([lastWord]) !== 'total') return [];
+  const cents = readCents(number.text, format);
+  const kind = classifyLabel(tokens);
+  return kind && cents !== null ? [{ kind, cents }] : [];
+}
+
+/** Each price takes the label to its left. Of several columns under a label, the largest counts. */
+export function findSummaryEntries(
+  row: TextRow,
+  prices: readonly Price[],
+  format: MoneyFormat,
+): SummaryEntry[] {
+  if (prices.length === 0) return readBareTotal(row, format);
+
+  const entries: SummaryEntry[] = [];
+  let labelStartIndex = 0;
+  for (const price of prices) {
+    const labelTokens = row.tokens.slice(labelStartIndex, price.tokenIndex);
+    const kind = classifyLabel(labelTokens);
+    const cents = price.groupedCents ?? price.cents;
+    const previousEntry = entries.at(-1);
+    if (kind) entries.push({ kind, cents });
+    else if (previousEntry && !labelTokens.some((token) => token.text.length > 3)) {
+      previousEntry.cents = Math.max(previousEntry.cents, cents);
+    }
+    labelStartIndex = price.tokenIndex + 1;
+  }
+  if (entries.length > 0) return entries;
+
+  // The label can also follow its amount, as in "$500.00 paid".
+  const [price] = prices;
+  const kind = price && price.tokenIndex <= 1 ? classifyLabel(row.tokens) : null;
+  return price && kind ? [{ kind, cents: price.cents }] : [];
+}

@@ -1,0 +1,93 @@
+import { sumBy } from '../collections';
+import { listValues } from './phrases';
+import type { Row } from './rows';
+import type { SummaryEntry, SummaryKind } from './summary';
+import { findSummaryTerms } from './vocabulary/summary';
+
+type Entries = readonly SummaryEntry[];
+
+/** Cash rounding moves a total by less than this. */
+const MAX_ROUNDING_CENTS = 10;
+
+function sumKind(entries: Entries, kind: SummaryKind): number {
+  return sumBy(entries, (entry) => (entry.kind === kind ? entry.cents : 0));
+}
+
+function isTotal({ kind, cents }: SummaryEntry): boolean {
+  return kind === 'total' || (kind === 'due' && cents > 0);
+}
+
+/** A tax table repeats the word "total" for net amounts, so reading ends at its heading. */
+function listEntries(rows: readonly Row[]): SummaryEntry[] {
+  const entries: SummaryEntry[] = [];
+  for (const row of rows) {
+    const isTaxTable = listValues(findSummaryTerms(row.tokens)).includes('taxTable');
+    if (isTaxTable && entries.some(isTotal)) break;
+    entries.push(...row.summaryEntries);
+  }
+  return entries;
+}
+
+/** The index of the last total before payment starts; later totals are balances or copies. */
+function findTotalIndex(entries: Entries): number {
+  const lastSubtotalIndex = entries.findLastIndex((entry) => entry.kind === 'subtotal');
+  let totalIndex = -1;
+  for (const [index, entry] of entries.entries()) {
+    const totalCents = entries[totalIndex]?.cents ?? 0;
+    const isPayment = entry.kind === 'payment' || entry.kind === 'change';
+    if (isPayment && totalCents > 0 && index > lastSubtotalIndex) break;
+
+    const isRoundedTotal =
+      entry.kind === 'rounding' &&
+      entry.cents > MAX_ROUNDING_CENTS &&
+      Math.abs(entry.cents - totalCents) < MAX_ROUNDING_CENTS;
+    const isEmptyRepeat = entry.cents === 0 && totalCents > 0;
+    if ((isTotal(entry) && !isEmptyRepeat) || isRoundedTotal) totalIndex = index;
+  }
+  return totalIndex;
+}
+
+/** The last subtotal less later discounts: with later taxes added, then with taxes included. */
+function computeFromSubtotal(entries: Entries): number[] {
+  const subtotalIndex = entries.findLastIndex((entry) => entry.kind === 'subtotal');
+  const subtotal = entries[subtotalIndex];
+  if (!subtotal) return [];
+  const adjustments = entries.slice(subtotalIndex);
+  const discountedCents = subtotal.cents - sumKind(adjustments, 'discount');
+  return [discountedCents + sumKind(adjustments, 'tax'), discountedCents];
+}
+
+/** Takes a tip out of the printed total, and puts back a deposit that was deducted from it. */
+function adjustTotal(total: SummaryEntry, precedingEntries: Entries): number {
+  const computedTotals = computeFromSubtotal(precedingEntries);
+  if (computedTotals.includes(total.cents)) return total.cents;
+
+  const tipCents = precedingEntries.findLast((entry) => entry.kind === 'tip')?.cents ?? 0;
+  const withoutTip = total.cents - tipCents;
+  const withPayments = withoutTip + sumKind(precedingEntries, 'payment');
+  return total.kind === 'due' || computedTotals.includes(withPayments) ? withPayments : withoutTip;
+}
+
+/** Without a printed total, the subtotal or else the payment gives it. */
+function inferTotal(entries: Entries): number | null {
+  const [computedTotal] = computeFromSubtotal(entries);
+  if (computedTotal !== undefined) return computedTotal;
+
+  // One payment is often printed twice, as "Visa" and as "Amount paid".
+  const payments = entries.filter((entry) => entry.kind === 'payment').map((entry) => entry.cents);
+  if (payments.length === 0) return null;
+  const largestCents = Math.max(...payments);
+  const otherCents = sumBy(payments, (cents) => cents) - largestCents;
+  const isRepeated = otherCents === largestCents;
+  const paidCents = isRepeated ? largestCents : largestCents + otherCents;
+  return paidCents - sumKind(entries, 'change') - sumKind(entries, 'tip');
+}
+
+/** The grand total after discounts and tax, before any tip, deposit or other payment. */
+export function findTotal(rows: readonly Row[]): number | null {
+  const entries = listEntries(rows);
+  const totalIndex = findTotalIndex(entries);
+  const total = entries[totalIndex];
+  const cents = total ? adjustTotal(total, entries.slice(0, totalIndex)) : inferTotal(entries);
+  return cents !== null && cents >= 0 ? cents : null;
+}

@@ -1,0 +1,42 @@
+import { createTagFinder } from '../phrases';
+
+export const findMonths = createTagFinder({
+  '01': 'january, jan, januar, jänner, janvier, janv, enero, ene',
+  '02': 'february, feb, februar, février, févr, fév, febrero',
+  '03': 'march, mar, märz, maerz, mrz, mars, marzo',
+  '04': 'april, apr, avril, avr, abril, abr',
+  '05': 'may, mai, mayo',
+  '06': 'june, jun, juni, juin, junio',
+  '07': 'july, jul, juli, juillet, juil, julio',
+  '08': 'august, aug, août, agosto, ago',
+  '09': 'september, sep, sept, septembre, septiembre, setiembre',
+  '10': 'october, oct, oktober, okt, octobre, octubre',
+  '11': 'november, nov, novembre, noviembre',
+  '12': 'december, dec, dezember, dez, décembre, diciembre, dic',
+});
+
+export const findDateLabels = createTagFinder({
+  treatment: `service date, date of service, dos, treatment date, date of treatment, treated,
+    treatment on, visit date, date of visit, visit on, appointment, appt, procedure date,
+    date of procedure, seen on, performed, administered, session date, encounter date,
+    behandlungs datum, behandlungstag, behandlung am, behandlung vom, leistungs datum,
+    leistung vom, leistungen vom, tag der behandlung, date des soins, date du soin, soins du,
+    date de l'acte, acte du, date du traitement, date de la prestation, date de prestation,
+    date du service, séance du, réalisé le, réalisée le, réalisés le, fecha del tratamiento,
+    fecha de tratamiento, fecha del servicio, fecha de servicio, fecha de operación,
+    fecha de la visita, realizado el`,
+  sale: `date, dated, issued, datum, rechnungsdatum, belegdatum, fecha`,
+  secondary: `printed, print date, reprinted, generated, sent, emailed, paid, payment, statement,
+    order date, gedruckt, druckdatum, bezahlt, imprimé, édité, payé, réglé, acquittée,
+    paiement, impreso, impresión, pagado, pago`,
+  upcoming: `next, upcoming, future, follow up, review, rebook, see you, return visit, recall,
+    nächster, nächste, folgetermin, kontrolltermin, kontrolle, prochain, prochaine, prochains,
+    à venir, contrôle, próxima, próximo, revisión`,
+  unrelated: `dob, d.o.b, birth, birthdate, birthday, born, exp, expiry, expires, expiration,
+    expire, expiring, use by, valid, until, thru, through, due, pay by, deposit, booked,
+    booking date, since, last visit, previous, purchased, renews, renewal, ends, offer,
+    sort code, bsb, tel, phone, fax, geb, geboren, geburtsdatum, verfall, verfallsdatum,
+    verwendbar, haltbar, mhd, bis, fällig, fälligkeit, zahlungsziel, anzahlung, naissance, né le,
+    née le, ddn, péremption, échéance, jusqu, avant le, acompte, arrhes, nacimiento, f. nac,
+    caducidad, cad, caduca, vencimiento, vence, hasta, señal, anticipo`,
+});
