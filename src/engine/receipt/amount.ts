@@ -1,16 +1,14 @@
-import { CATEGORIES } from '@/data/categories';
 import { AMOUNT_DECIMAL_COUNT, MAX_AMOUNT } from '@/types/limits';
 import type { Product, UnitType } from '@/types/product';
 import type { ReceiptItem } from '@/types/receipt';
 
 import { sumBy } from '../collections';
-import { findCounts, isUnitType, type Count } from './counts';
+import { isUnitType } from './counts';
 import { getValueEndingAt } from './phrases';
+import type { Quantity } from './quantity';
 import type { Row } from './rows';
 import { findMeasures } from './vocabulary/items';
 import { findZoneAreas } from './zones';
-
-type Quantity = Pick<Count, 'kind' | 'value'>;
 
 interface Dose {
   amount: number;
@@ -22,97 +20,91 @@ const MIN_UNMARKED_UNIT_COUNT = 5;
 /** A larger filler quantity is a misread code or price. */
 const MAX_CONTAINER_COUNT = 12;
 
-/** The unit in "per unit", "/mL" or "(unité)", which has no number of its own. */
-function findPricingUnit(rows: readonly Row[]): UnitType | undefined {
-  return rows
-    .flatMap(({ tokens }) => {
-      const measures = findMeasures(tokens);
-      return measures.filter(
-        ({ startIndex }) =>
-          getValueEndingAt(measures, startIndex) === 'per' ||
-          (tokens[startIndex - 1]?.kind === 'word' && (tokens[startIndex]?.text.length ?? 0) > 3),
-      );
-    })
-    .map(({ value }) => value)
-    .find(isUnitType);
+/** True for "per unit", "/mL" and "Botox units", where the unit has no number of its own. */
+function isPricedPer(rows: readonly Row[], unitType: UnitType): boolean {
+  return rows.some(({ tokens, products }) => {
+    const measures = findMeasures(tokens);
+    return measures.some(
+      ({ value, startIndex }) =>
+        value === unitType &&
+        (getValueEndingAt(measures, startIndex) === 'per' ||
+          getValueEndingAt(products, startIndex) !== undefined),
+    );
+  });
 }
 
 /** The line's own dose, or else the sum of the doses that it lists by area. */
 function findPrintedDose(rows: readonly Row[], unitType: UnitType): number | undefined {
-  const dosedRows = rows
-    .map((row) => ({ row, doses: findCounts(row).filter(({ kind }) => kind === unitType) }))
-    .filter(({ doses }) => doses.length > 0);
-  const [first] = dosedRows;
-  if (!first) return undefined;
+  const listDoses = (row: Row): number[] =>
+    row.counts.filter(({ kind }) => kind === unitType).map(({ value }) => value);
+  const isListedByArea = (row: Row): boolean =>
+    findZoneAreas(row.tokens).length >= listDoses(row).length;
 
-  const isListedByArea = ({ row, doses }: typeof first): boolean =>
-    findZoneAreas(row.tokens).length >= doses.length;
-  const isBreakdown = first.row.products.length + first.row.prices.length === 0;
-  if (!isListedByArea(first)) return first.doses.at(-1)?.value;
-  const listedRows = isBreakdown ? dosedRows.filter(isListedByArea) : [first];
-  return sumBy(
-    listedRows.flatMap(({ doses }) => doses),
-    ({ value }) => value,
-  );
+  const dosedRows = rows.filter((row) => listDoses(row).length > 0);
+  const [firstRow] = dosedRows;
+  if (!firstRow) return undefined;
+  // Of two doses on a row, the first is the size of the vial: "Botox 100U, 40 units".
+  if (!isListedByArea(firstRow)) return listDoses(firstRow).at(-1);
+
+  const isBreakdown = firstRow.products.length + firstRow.prices.length === 0;
+  const areaRows = isBreakdown ? dosedRows.filter(isListedByArea) : [firstRow];
+  return sumBy(areaRows.flatMap(listDoses), (dose) => dose);
 }
 
-function findNeurotoxinDose(rows: readonly Row[], quantity: Quantity | undefined): Dose | null {
+function findNeurotoxinDose(rows: readonly Row[], quantity: Quantity | null): Dose | null {
   const count = quantity?.value ?? 1;
   const printedDose = findPrintedDose(rows, 'units');
   const isCountInUnits =
     quantity?.kind === 'units' ||
     count >= MIN_UNMARKED_UNIT_COUNT ||
-    (count > 1 && !printedDose && findPricingUnit(rows) === 'units');
-  // Beside a printed dose, a bare number is only a quantity if it is small or has a unit price.
-  const isUnconfirmed = quantity?.kind === 'bare' && rows.flatMap((row) => row.prices).length < 2;
-  if (printedDose && printedDose > 1 && isUnconfirmed && isCountInUnits && printedDose % 50 !== 0) {
-    return { amount: printedDose, unitType: 'units' };
-  }
+    (count > 1 && !printedDose && isPricedPer(rows, 'units'));
   if (isCountInUnits) return { amount: count, unitType: 'units' };
   return printedDose ? { amount: printedDose * count, unitType: 'units' } : null;
 }
 
+/** The syringes or vials named in the description. Some tills call every piece a unit. */
+function findContainerCount(rows: readonly Row[]): number | undefined {
+  return (
+    findPrintedDose(rows, 'syringe') ??
+    findPrintedDose(rows, 'vial') ??
+    findPrintedDose(rows, 'units')
+  );
+}
+
+/** "2 syringes (2 mL)" and "half syringe, 0.5 mL" state a total; "2 syringes, 1 mL" does not. */
+function isTotalVolume(volume: number, containerCount: number, product: Product): boolean {
+  const isPartialSyringe = containerCount < 1 && volume < 1;
+  return isPartialSyringe || volume === containerCount * (product.syringeSizeMl ?? 1);
+}
+
 function findVolumeDose(
   rows: readonly Row[],
-  quantity: Quantity | undefined,
+  quantity: Quantity | null,
   product: Product,
 ): Dose | null {
-  if (quantity?.kind === 'mL' && quantity.value !== 1)
-    return { amount: quantity.value, unitType: 'mL' };
-  const lineCount =
-    quantity?.kind === 'quantity' || quantity?.kind === 'bare' ? quantity.value : undefined;
-  const vialCount = findPrintedDose(rows, 'vial');
-  // Some tills call every piece a unit.
-  const printedCount =
-    findPrintedDose(rows, 'syringe') ?? vialCount ?? findPrintedDose(rows, 'units');
-  const isCountRepeated = printedCount === lineCount && (lineCount ?? 0) > 1;
-  const count = (printedCount ?? 1) * (isCountRepeated ? 1 : (lineCount ?? 1));
+  if (quantity?.kind === 'mL') return { amount: quantity.value, unitType: 'mL' };
+  const containerCount = findContainerCount(rows);
+  // The quantity column may repeat the description's count, as in "2 syringes  2  $1,200".
+  const isRepeat = isUnitType(quantity?.kind) || quantity?.value === containerCount;
+  const multiplier = isRepeat ? 1 : (quantity?.value ?? 1);
+  const count = (containerCount ?? 1) * multiplier;
   if (count > MAX_CONTAINER_COUNT) return null;
 
-  const volume = findPrintedDose(rows, 'mL');
-  if (volume && product.unitType !== 'vial') {
-    // "2 syringes (2 mL)" and "half syringe, 0.5 mL" state the total volume.
-    const isTotalVolume =
-      printedCount !== undefined &&
-      (volume === printedCount * (product.syringeSizeMl ?? 1) || (printedCount < 1 && volume < 1));
-    return {
-      amount: isTotalVolume ? volume * (count / printedCount) : volume * count,
-      unitType: 'mL',
-    };
+  // A volume printed for a product that is sold in vials is its dilution.
+  const volume = product.unitType === 'vial' ? undefined : findPrintedDose(rows, 'mL');
+  if (volume) {
+    const isTotal = containerCount !== undefined && isTotalVolume(volume, containerCount, product);
+    return { amount: volume * (isTotal ? multiplier : count), unitType: 'mL' };
   }
-  if (printedCount === undefined && lineCount === undefined) return null;
-  if (printedCount === undefined && findPricingUnit(rows) === 'mL')
-    return { amount: count, unitType: 'mL' };
-  const isVial =
-    product.unitType === 'vial' ||
-    (vialCount !== undefined && CATEGORIES[product.category].unitTypes.includes('vial'));
-  return { amount: count, unitType: isVial ? 'vial' : 'syringe' };
+  if (containerCount === undefined && !quantity) return null;
+  if (product.unitType === 'vial') return { amount: count, unitType: 'vial' };
+  return { amount: count, unitType: isPricedPer(rows, 'mL') ? 'mL' : 'syringe' };
 }
 
 /** Both fields are null for a flat price without a dose. */
 export function findAmount(
   rows: readonly Row[],
-  quantity: Quantity | undefined,
+  quantity: Quantity | null,
   product: Product,
 ): Pick<ReceiptItem, 'amount' | 'unitType'> {
   const dose =

@@ -1,13 +1,14 @@
 import type { UnitType } from '@/types/product';
 
 import { parseAmount } from '../numberInput';
-import { coversIndex, getValueEndingAt, getValueStartingAt } from './phrases';
-import type { Row } from './rows';
-import { areAdjoining } from './tokens';
+import { coversIndex, getValueEndingAt, getValueStartingAt, type PhraseMatch } from './phrases';
+import type { Price } from './prices';
+import type { TextRow } from './textRows';
+import { areAdjoining, type Token } from './tokens';
 import { findMeasures } from './vocabulary/items';
 import { findZoneAreas } from './zones';
 
-/** A number in an item that is not a price. */
+/** A number that is neither a price nor part of a name. */
 export interface Count {
   /** A dose has a unit, a quantity has a mark such as "×" or "Qty", and a bare number has none. */
   kind: UnitType | 'quantity' | 'bare';
@@ -16,6 +17,7 @@ export interface Count {
 }
 
 type Measure = ReturnType<typeof findMeasures>[number]['value'];
+type Measures = readonly PhraseMatch<Measure>[];
 
 const VALUES_BY_NUMBER_WORD: Partial<Record<Measure, number>> = { half: 0.5, one: 1, two: 2 };
 
@@ -26,48 +28,51 @@ export function isUnitType(measure: string | undefined): measure is UnitType {
 function readValue(text: string): number | null {
   const fraction = /^([13])\/([24])$/.exec(text);
   if (fraction) return Number(fraction[1]) / Number(fraction[2]);
-  // No dose reaches 1,000 with a separator, so either separator is decimal in any locale.
+  // No dose needs a thousands separator, so a comma is decimal in every locale.
   return parseAmount(text.replace(',', '.'), { locale: 'en-US' });
 }
 
-function getCountKind(
-  before: Measure | undefined,
-  after: Measure | undefined,
-): Count['kind'] | null {
+function isPartOfCode(tokens: readonly Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  return (
+    /^0\d/.test(token?.text ?? '') || areAdjoining(previous, token) || areAdjoining(token, next)
+  );
+}
+
+function getCountKind(row: TextRow, index: number, measures: Measures): Count['kind'] | null {
+  const before = getValueEndingAt(measures, index);
+  const after = getValueStartingAt(measures, index + 1);
+  const followsColon = /: ?$/.test(row.text.slice(0, row.tokens[index]?.start));
+  if (isUnitType(before) && followsColon) return before;
   if (isUnitType(after)) return after;
   if (after === 'otherMeasure' || before === 'identifier') return null;
   if (before === 'times' || before === 'quantity') return 'quantity';
-  return after === 'times' || after === 'at' || after === 'pieces' ? 'quantity' : 'bare';
+  if (after === 'times' || after === 'at' || after === 'pieces') return 'quantity';
+  return isPartOfCode(row.tokens, index) ? null : 'bare';
 }
 
-export function findCounts(row: Row): Count[] {
-  const { text, tokens, prices, products } = row;
-  const measures = findMeasures(tokens);
-  const names = [...products, ...findZoneAreas(tokens)];
-
-  const spelledCounts = measures.flatMap(({ value: measure, startIndex, endIndex }) => {
+/** Reads "half syringe" and "one vial". */
+function findSpelledCounts(measures: Measures): Count[] {
+  return measures.flatMap(({ value: measure, startIndex, endIndex }) => {
     const value = VALUES_BY_NUMBER_WORD[measure];
     const unit = getValueStartingAt(measures, endIndex);
     return value && isUnitType(unit) ? { kind: unit, value, tokenIndex: startIndex } : [];
   });
+}
 
-  const numericCounts = tokens.flatMap((token, tokenIndex) => {
+export function findCounts(
+  row: TextRow,
+  prices: readonly Price[],
+  products: readonly PhraseMatch<unknown>[],
+): Count[] {
+  const measures = findMeasures(row.tokens);
+  const names = [...products, ...findZoneAreas(row.tokens)];
+  const numericCounts = row.tokens.flatMap((token, tokenIndex) => {
     if (token.kind !== 'number' || coversIndex(names, tokenIndex)) return [];
     if (prices.some((price) => price.tokenIndex === tokenIndex)) return [];
-    const before = getValueEndingAt(measures, tokenIndex);
-    // "Units: 20" has its unit in front.
-    const isLabelled = isUnitType(before) && /: ?$/.test(text.slice(0, token.start));
-    const kind = isLabelled
-      ? before
-      : getCountKind(before, getValueStartingAt(measures, tokenIndex + 1));
-    const isPartOfCode =
-      kind === 'bare' &&
-      (/^0\d/.test(token.text) ||
-        areAdjoining(tokens[tokenIndex - 1], token) ||
-        areAdjoining(token, tokens[tokenIndex + 1]));
-    const value = readValue(token.text);
-    return kind && value && !isPartOfCode ? { kind, value, tokenIndex } : [];
+    const kind = getCountKind(row, tokenIndex, measures);
+    const value = kind && readValue(token.text);
+    return kind && value ? { kind, value, tokenIndex } : [];
   });
-
-  return [...spelledCounts, ...numericCounts];
+  return [...findSpelledCounts(measures), ...numericCounts];
 }

@@ -4,13 +4,9 @@ import { MIN_VISIT_DATE } from '@/types/limits';
 import { calendarDateSchema, type CalendarDate } from '@/types/primitives';
 
 import { getLocaleCurrency, getRegion } from './currency';
+import { findDateLabel } from './dateLabel';
 import type { DateMention } from './dateMentions';
-import { listValues } from './phrases';
 import type { Row } from './rows';
-import type { Token } from './tokens';
-import { findDateLabels } from './vocabulary/dates';
-
-type DateLabel = ReturnType<typeof findDateLabels>[number]['value'];
 
 interface DateOptions {
   locale: string;
@@ -20,14 +16,8 @@ interface DateOptions {
 
 const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR'];
 
-/** For a date with several labels, the first of these wins: "Next appointment" is upcoming. */
-const LABELS_BY_PRECEDENCE = ['upcoming', 'unrelated', 'treatment', 'secondary', 'sale'] as const;
-
 /** Best first; null is a date without a label. Other labels rule a date out. */
 const LABELS_BY_PREFERENCE = ['treatment', 'sale', null, 'secondary'] as const;
-
-/** A word further from the date than this belongs to another column or sentence. */
-const MAX_LABEL_TOKEN_COUNT = 7;
 
 /** A date such as 25/12 or 12/25 settles the order for the whole receipt. */
 function isMonthFirst(rows: readonly Row[], { locale, currency }: DateOptions): boolean {
@@ -49,47 +39,6 @@ function toDate(mention: DateMention, isMonthFirstReceipt: boolean): CalendarDat
   return v.is(calendarDateSchema, date) ? date : null;
 }
 
-function readLabel(tokens: readonly Token[]): DateLabel | null {
-  const labels = listValues(findDateLabels(tokens));
-  // "Date" directly before the value starts a new field unless a word qualifies it.
-  const lastNumberIndex = tokens.findLastIndex((token) => token.kind === 'number');
-  const nearLabels = listValues(findDateLabels(tokens.slice(lastNumberIndex + 1)));
-  const relevantLabels = nearLabels.length > 0 ? nearLabels : labels;
-  return LABELS_BY_PRECEDENCE.find((label) => relevantLabels.includes(label)) ?? null;
-}
-
-/** Reads a heading, or column titles such as "Invoice date  Due date", above a row of dates. */
-function readLabelAbove(row: Row, dateIndex: number, heading: Row | undefined): DateLabel | null {
-  if (!heading || heading.dates.length > 0) return null;
-  if (heading.tokens.some((token) => token.kind === 'number')) return null;
-  if (row.dates.length === 1) {
-    const label = readLabel(heading.tokens);
-    const startsWithSaleDate = findDateLabels(heading.tokens)[0]?.value === 'sale';
-    return startsWithSaleDate && label === 'unrelated' && heading.tokens.length > 3
-      ? 'sale'
-      : label;
-  }
-  const matches = findDateLabels(heading.tokens);
-  const titles = matches.filter(
-    (match, index) => match.value !== 'sale' || matches[index - 1]?.endIndex !== match.startIndex,
-  );
-  return titles.length === row.dates.length ? (titles[dateIndex]?.value ?? null) : null;
-}
-
-function getLabel(row: Row, dateIndex: number, previousRow: Row | undefined): DateLabel | null {
-  const labelStart = row.dates[dateIndex - 1]?.end ?? 0;
-  const labelEnd = row.dates[dateIndex]?.start ?? 0;
-  const tokensBefore = row.tokens.filter(({ start }) => start >= labelStart && start < labelEnd);
-  const ownLabel = readLabel(tokensBefore.slice(-MAX_LABEL_TOKEN_COUNT));
-  if (ownLabel) return ownLabel;
-
-  const labelAbove = readLabelAbove(row, dateIndex, previousRow);
-  if (labelAbove === 'upcoming') return labelAbove;
-  if (row.products.length > 0 && row.prices.length > 0) return 'treatment';
-  if (row.summaryEntries.some((entry) => entry.kind === 'payment')) return 'secondary';
-  return labelAbove;
-}
-
 /** The treatment date if one is printed, otherwise the sale date. Never after `today`. */
 export function findDate(rows: readonly Row[], options: DateOptions): CalendarDate | null {
   const isMonthFirstReceipt = isMonthFirst(rows, options);
@@ -97,7 +46,7 @@ export function findDate(rows: readonly Row[], options: DateOptions): CalendarDa
     row.dates.flatMap((mention, dateIndex) => {
       const date = toDate(mention, isMonthFirstReceipt);
       if (!date || date < MIN_VISIT_DATE || date > options.today) return [];
-      return { date, label: getLabel(row, dateIndex, rows[rowIndex - 1]) };
+      return { date, label: findDateLabel(row, dateIndex, rows[rowIndex - 1]) };
     }),
   );
   const [bestCandidate] = LABELS_BY_PREFERENCE.flatMap((label) =>

@@ -1,8 +1,8 @@
-import { findCounts } from './counts';
-import { listValues } from './phrases';
-import { isBranded, isRefinement, resolveProduct } from './product';
-import { hasOnlyAmounts, type ColumnTitle, type Row } from './rows';
-import { findDateLabels } from './vocabulary/dates';
+import { isUpcomingHeading } from './dateLabel';
+import { coversIndex, listValues } from './phrases';
+import { isRefinement, resolveProduct } from './product';
+import { hasCharge, hasMarkedCount, hasOnlyAmounts, type ColumnTitle, type Row } from './rows';
+import { findMeasures } from './vocabulary/items';
 import { findZoneAreas } from './zones';
 
 /** The rows that describe one injectable: its name, wrapped text, dose, price and lot. */
@@ -14,87 +14,82 @@ export interface ItemBlock {
   endIndex: number;
 }
 
-const MAX_BLOCK_ROW_COUNT = 7;
+const MAX_BLOCK_ROW_COUNT = 10;
+/** A larger volume is a bottle of skin care. */
+const MAX_INJECTED_ML = 4;
 
-export function hasCharge(row: Row): boolean {
-  return row.prices.some((price) => !price.isRate);
-}
-
-/** "Botox with numbing cream, 20 units" is an injection; "Botox serum, 30 mL" is not. */
+/** "Botox with numbing, 20 units $240" is an injection; "Botox serum, 30 mL $98" is not. */
 function isExcluded(row: Row): boolean {
-  if (!row.hasExclusion) return false;
-  const hasInjectedDose = findCounts(row).some(
-    ({ kind, value }) => kind === 'units' || kind === 'syringe' || (kind === 'mL' && value <= 4),
+  const hasInjectedDose = row.counts.some(
+    ({ kind, value }) =>
+      kind === 'units' || kind === 'syringe' || (kind === 'mL' && value <= MAX_INJECTED_ML),
   );
-  const isCharged = row.products.length > 0 && hasCharge(row);
-  return !(isCharged && hasInjectedDose);
-}
-
-function isUpcomingHeading(row: Row | undefined): boolean {
-  if (!row || row.dates.length + row.prices.length + row.products.length > 0) return false;
-  return findDateLabels(row.tokens)[0]?.value === 'upcoming' && row.tokens.length <= 4;
+  return row.hasExclusion && !(row.products.length > 0 && hasCharge(row) && hasInjectedDose);
 }
 
 function canDescribeItem(row: Row): boolean {
   return row.summaryEntries.length + row.columnTitles.length === 0 && !isExcluded(row);
 }
 
-/** True when `row` multiplies out a unit price from the block, as in "20 units $240". */
-function isExtension(blockRows: readonly Row[], row: Row): boolean {
-  const unitCents = blockRows.flatMap(({ prices }) => prices).at(-1)?.cents ?? 0;
-  return [...blockRows, row]
-    .flatMap(findCounts)
-    .some(({ value }) => value > 1 && value * unitCents === row.prices.at(-1)?.cents);
-}
-
-function hasMarkedCount(row: Row): boolean {
-  return findCounts(row).some(({ kind }) => kind !== 'bare');
-}
-
 /** True for a row such as "20 @ 12.00 240.00", which prices the name above it. */
 function isPriceDetail(row: Row | undefined): boolean {
   if (!row || !hasCharge(row) || row.products.length > 0 || !canDescribeItem(row)) return false;
-  return hasOnlyAmounts(row) || hasMarkedCount(row);
+  const measures = findMeasures(row.tokens);
+  const otherTokens = row.tokens.filter((_, index) => !coversIndex(measures, index));
+  return hasOnlyAmounts({ ...row, tokens: otherTokens });
+}
+
+/** True when the last price of `row` is the last price of `rowsAbove` times a printed count. */
+function isMultiple(rowsAbove: readonly Row[], row: Row): boolean {
+  const unitCents = rowsAbove.flatMap(({ prices }) => prices).at(-1)?.cents ?? 0;
+  return [...rowsAbove, row]
+    .flatMap(({ counts }) => counts)
+    .some(({ value }) => value > 1 && value * unitCents === row.prices.at(-1)?.cents);
 }
 
 function continuesBlock({ rows }: ItemBlock, row: Row, nextRow: Row | undefined): boolean {
   if (rows.length >= MAX_BLOCK_ROW_COUNT) return false;
   const isBlockCharged = rows.some(hasCharge);
-  if (row.products.length === 0)
-    return !isBlockCharged || !hasCharge(row) || isExtension(rows, row);
+  const hasOwnCharge = hasCharge(row) || isPriceDetail(nextRow);
+  const rowProduct = resolveProduct(listValues(row.products));
+  if (!rowProduct) return !isBlockCharged || !hasOwnCharge || isMultiple(rows, row);
 
   const blockProduct = resolveProduct(rows.flatMap(({ products }) => listValues(products)));
-  const rowProduct = resolveProduct(listValues(row.products));
-  const hasOwnCharge = hasCharge(row) || isPriceDetail(nextRow);
-  if (!blockProduct || !rowProduct || (isBlockCharged && hasOwnCharge)) return false;
-  if (blockProduct === rowProduct)
-    return isBlockCharged || !rows.some(hasMarkedCount) || !hasMarkedCount(row);
-  return (
-    isRefinement(blockProduct, rowProduct) ||
-    (!isBranded(rowProduct) && isRefinement(rowProduct, blockProduct))
-  );
+  if (!blockProduct || (isBlockCharged && hasOwnCharge)) return false;
+  // Two doses of one product, neither with a price, are two entries of a treatment record.
+  const isSecondEntry = !isBlockCharged && rows.some(hasMarkedCount) && hasMarkedCount(row);
+  if (isSecondEntry && blockProduct === rowProduct) return false;
+  return isRefinement(blockProduct, rowProduct) || isRefinement(rowProduct, blockProduct);
 }
 
-/** True when `row` prices one more area under a heading such as "Botox". */
-function isFurtherArea({ rows: [heading, ...detailRows] }: ItemBlock, row: Row): boolean {
-  const isPricedArea = (candidate: Row): boolean =>
-    candidate.products.length === 0 &&
-    hasCharge(candidate) &&
-    findZoneAreas(candidate.tokens).length > 0;
-  return !!heading && !hasCharge(heading) && detailRows.some(isPricedArea) && isPricedArea(row);
+function isPricedArea(row: Row): boolean {
+  return row.products.length === 0 && hasCharge(row) && findZoneAreas(row.tokens).length > 0;
 }
 
-/** A brand without a price may be a detail of the service above it: "Lip augmentation $600". */
-function includeServiceAbove(
-  block: ItemBlock,
-  rows: readonly Row[],
-  firstFreeIndex: number,
-): ItemBlock {
-  const serviceIndex = block.endIndex - block.rows.length - 1;
-  const service = rows[serviceIndex];
-  if (!service || serviceIndex < firstFreeIndex || block.rows.some(hasCharge)) return block;
-  const isService = hasCharge(service) && canDescribeItem(service) && !hasOnlyAmounts(service);
-  return isService ? { ...block, rows: [service, ...block.rows] } : block;
+/** The heading, such as "Botox", when `row` prices one more area below it. */
+function findSharedHeading({ rows: [heading, ...areaRows] }: ItemBlock, row: Row): Row | null {
+  const isHeading = heading && !hasCharge(heading) && areaRows.some(isPricedArea);
+  return isHeading && isPricedArea(row) ? heading : null;
+}
+
+/**
+ * The row above a product belongs to it when it is the service that the product was used for
+ * ("Lip augmentation $600") or, as some tills print it, the product's "2 x 440,00".
+ */
+function includeRowAbove(block: ItemBlock, rowAbove: Row | undefined): ItemBlock {
+  if (!rowAbove || !canDescribeItem(rowAbove) || rowAbove.prices.length === 0) return block;
+  const chargedRow = block.rows.find(hasCharge);
+  const belongsToBlock = chargedRow
+    ? !hasCharge(rowAbove) && isMultiple([rowAbove], chargedRow)
+    : hasCharge(rowAbove) && !hasOnlyAmounts(rowAbove);
+  return belongsToBlock ? { ...block, rows: [rowAbove, ...block.rows] } : block;
+}
+
+/** True for a "2 x 440,00" that multiplies into the price of the row below it. */
+function isQuantityOfNextRow(row: Row, nextRow: Row | undefined): boolean {
+  if (!nextRow || hasCharge(row) || row.products.length > 0 || hasOnlyAmounts(nextRow))
+    return false;
+  return /^\d+ ?x/i.test(row.text) && isMultiple([row], nextRow);
 }
 
 export function findItemBlocks(rows: readonly Row[]): ItemBlock[] {
@@ -102,25 +97,26 @@ export function findItemBlocks(rows: readonly Row[]): ItemBlock[] {
   let columnTitles: ColumnTitle[] = [];
 
   for (const [index, row] of rows.entries()) {
+    const [previousRow, nextRow] = [rows[index - 1], rows[index + 1]];
     if (row.columnTitles.length > 0) columnTitles = row.columnTitles;
-    if (!canDescribeItem(row)) continue;
+    if (!canDescribeItem(row) || isQuantityOfNextRow(row, nextRow)) continue;
 
-    const lastBlock = blocks.at(-1);
-    const openBlock = lastBlock?.endIndex === index ? lastBlock : undefined;
-    if (openBlock && isFurtherArea(openBlock, row)) {
-      blocks.push({
-        rows: [...openBlock.rows.slice(0, 1), row],
-        columnTitles,
-        endIndex: index + 1,
-      });
-    } else if (openBlock && continuesBlock(openBlock, row, rows[index + 1])) {
+    const endIndex = index + 1;
+    const openBlock = blocks.slice(-1).find((block) => block.endIndex === index);
+    const heading = openBlock && findSharedHeading(openBlock, row);
+    if (heading) {
+      blocks.push({ rows: [heading, row], columnTitles, endIndex });
+    } else if (openBlock && continuesBlock(openBlock, row, nextRow)) {
       openBlock.rows.push(row);
-      openBlock.endIndex = index + 1;
-    } else if (row.products.length > 0 && !isUpcomingHeading(rows[index - 1])) {
-      blocks.push({ rows: [row], columnTitles, endIndex: index + 1 });
+      openBlock.endIndex = endIndex;
+    } else if (row.products.length > 0 && !isUpcomingHeading(previousRow)) {
+      blocks.push({ rows: [row], columnTitles, endIndex });
     }
   }
-  return blocks.map((block, index) =>
-    includeServiceAbove(block, rows, blocks[index - 1]?.endIndex ?? 0),
-  );
+
+  return blocks.map((block, blockIndex) => {
+    const indexAbove = block.endIndex - block.rows.length - 1;
+    const isRowAboveFree = indexAbove >= (blocks[blockIndex - 1]?.endIndex ?? 0);
+    return isRowAboveFree ? includeRowAbove(block, rows[indexAbove]) : block;
+  });
 }

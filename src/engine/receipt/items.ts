@@ -3,11 +3,13 @@ import type { ReceiptItem } from '@/types/receipt';
 
 import { findAmount } from './amount';
 import { findItemBlocks, type ItemBlock } from './itemBlocks';
-import { findLineDiscount, findLinePrice, type PriceContext } from './linePrice';
+import { findLinePrice } from './linePrice';
 import { listValues } from './phrases';
+import { joinThousandsGroups, promoteBarePrices } from './priceRepair';
+import type { MoneyFormat } from './prices';
 import { findProducts, isBranded, resolveProduct } from './product';
 import { findQuantity } from './quantity';
-import type { Row } from './rows';
+import { hasCharge, type Row } from './rows';
 import { findZoneIds } from './zones';
 
 /** A wrapped name continues on the next row, after the first row's quantity and prices. */
@@ -23,31 +25,36 @@ function findBlockProduct(rows: readonly Row[]): Product | null {
   return resolveProduct([...products, ...listValues(wrappedProducts)]);
 }
 
-function readItem(block: ItemBlock, context: PriceContext): ReceiptItem | null {
+function readItem(
+  block: ItemBlock,
+  receiptRows: readonly Row[],
+  currency: string,
+): ReceiptItem | null {
   const { rows } = block;
   const product = findBlockProduct(rows);
   if (!product) return null;
 
-  const linePrice = findLinePrice(block, context);
-  const quantity = findQuantity(block, linePrice?.numberIndex ?? -1, context.format.currency);
-  const rateCents = rows.flatMap((row) => row.prices).find((price) => price.isRate)?.cents;
+  const quantity = findQuantity(block, currency);
   const { amount, unitType } = findAmount(rows, quantity, product);
-  const pricedCount = quantity?.value ?? amount;
-  const lineCents =
-    linePrice?.cents ?? (rateCents && pricedCount ? Math.round(rateCents * pricedCount) : null);
+  const priceCents = findLinePrice(block, quantity?.value ?? amount, receiptRows);
   const lotNumber = rows.find((row) => row.lotNumber)?.lotNumber ?? null;
 
   // A heading, an appointment type or an advertisement names a product but records nothing.
-  const isCharged = isBranded(product) ? lineCents !== null : !!lineCents;
+  const isCharged = isBranded(product) ? priceCents !== null : !!priceCents;
   if (!isCharged && amount === null && lotNumber === null) return null;
-  return {
-    productId: product.id,
-    amount,
-    unitType,
-    priceCents: lineCents && lineCents - findLineDiscount(block, lineCents, context.rows),
-    lotNumber,
-    zoneIds: findZoneIds(rows.map((row) => row.tokens)),
-  };
+  const zoneIds = findZoneIds(rows.map((row) => row.tokens));
+  return { productId: product.id, amount, unitType, priceCents, lotNumber, zoneIds };
+}
+
+/** A priced product below the last total is an advertisement, if there are items above it. */
+function removeFooterOffers(blocks: readonly ItemBlock[], rows: readonly Row[]): ItemBlock[] {
+  const totalIndex = rows.findLastIndex((row) =>
+    row.summaryEntries.some(({ kind }) => kind === 'total' || kind === 'subtotal'),
+  );
+  const hasItemsAbove = rows.slice(0, Math.max(totalIndex, 0)).some(hasCharge);
+  const isOffer = (block: ItemBlock): boolean =>
+    block.endIndex > totalIndex && block.rows.some((row) => row.prices.length > 0);
+  return blocks.filter((block) => !(hasItemsAbove && isOffer(block)));
 }
 
 /** Treatment notes repeat a charged product to give its dose, lot or zones. */
@@ -58,7 +65,7 @@ function mergeNotes(items: readonly ReceiptItem[]): ReceiptItem[] {
   const notes = items.filter(isNote);
 
   return items
-    .filter((item) => !isNote(item))
+    .filter((item) => !notes.includes(item))
     .map((item) => {
       const isSameProduct = ({ productId }: ReceiptItem): boolean => productId === item.productId;
       const note = notes.find(isSameProduct);
@@ -72,9 +79,29 @@ function mergeNotes(items: readonly ReceiptItem[]): ReceiptItem[] {
     });
 }
 
+/** When a receipt names one treatment and prices nothing else, its first sum is that price. */
+function priceSoleItem(items: ReceiptItem[], rows: readonly Row[]): ReceiptItem[] {
+  const [item, otherItem] = items;
+  const hasItemCharge = rows.some((row) => hasCharge(row) && row.summaryEntries.length === 0);
+  if (!item || otherItem || item.priceCents !== null || hasItemCharge) return items;
+  const sum = rows
+    .flatMap((row) => row.summaryEntries)
+    .find(({ kind }) => kind === 'subtotal' || kind === 'total');
+  return [{ ...item, priceCents: sum?.cents ?? null }];
+}
+
 /** One item per injectable line, in printed order. */
-export function findItems(context: PriceContext): ReceiptItem[] {
-  return mergeNotes(
-    findItemBlocks(context.rows).flatMap((block) => readItem(block, context) ?? []),
-  );
+export function findItems(
+  printedRows: readonly Row[],
+  totalCents: number | null,
+  format: MoneyFormat,
+): ReceiptItem[] {
+  const rows = promoteBarePrices(printedRows, totalCents, format);
+  const items = removeFooterOffers(findItemBlocks(rows), rows).flatMap((block) => {
+    const blockRows = block.rows.map((row) =>
+      joinThousandsGroups(row, block.columnTitles, totalCents),
+    );
+    return readItem({ ...block, rows: blockRows }, rows, format.currency) ?? [];
+  });
+  return priceSoleItem(mergeNotes(items), rows);
 }

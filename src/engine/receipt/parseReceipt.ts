@@ -54,7 +54,7 @@ export function parseReceipt(
   const format = { currency: currency ?? 'USD', locale };
   const rows = readRows(textRows, format);
   const totalCents = findTotal(rows);
-  const items = findItems({ rows, totalCents, format });
+  const items = findItems(rows, totalCents, format);
   const hasPrice = totalCents !== null || items.some((item) => item.priceCents !== null);
 
   const receipt = {

@@ -22,9 +22,12 @@ export interface Price {
   isNegative: boolean;
   /** A price per unit or an advertised price, as opposed to an amount charged. */
   isRate: boolean;
+  /** A rate that is marked as the price of one unit, as in "$12/unit" and "$12 each". */
+  isPerUnit: boolean;
   hasCurrencyMark: boolean;
 }
 
+const MEASURES_BEFORE_RATES = ['at', 'times', 'listPrice'];
 const MEASURES_AFTER_NON_PRICES = ['units', 'mL', 'syringe', 'vial', 'pieces', 'otherMeasure'];
 
 export function readCents(text: string, format: MoneyFormat): number | null {
@@ -70,13 +73,9 @@ function readGroupedCents(row: TextRow, tokenIndex: number, format: MoneyFormat)
 /** "Botox - $240" has a dash; "-$40", "$-40", "40.00-" and "($40)" are negative. */
 function isNegativeAmount(textBefore: string, amountText: string, textAfter: string): boolean {
   const isParenthesized = textBefore.endsWith('(') && textAfter.startsWith(')');
+  const hasLeadingMinus = /(?<![\w-])-$/.test(textBefore) || /^\D+-/.test(amountText);
   const hasTrailingMinus = /^-(?!\S)/.test(textAfter);
-  return (
-    /(?<![\w-])-$/.test(textBefore) ||
-    (amountText.slice(1).includes('-') && !/,-/.test(amountText)) ||
-    hasTrailingMinus ||
-    isParenthesized
-  );
+  return hasLeadingMinus || hasTrailingMinus || isParenthesized;
 }
 
 /** The numbers of `row` that have a currency mark or 2 decimals, left to right. */
@@ -92,7 +91,7 @@ export function findPrices(row: TextRow, format: MoneyFormat): Price[] {
       startIndex: tokenIndex,
       endIndex: tokenIndex + 1,
     };
-    const measureBefore = getValueEndingAt(measures, startIndex);
+    const measureBefore = getValueEndingAt(measures, startIndex) ?? '';
     const measureAfter = getValueStartingAt(measures, endIndex) ?? '';
     const hasPriceForm = /[.,]\d\d$/.test(token.text) || text.startsWith(',-', token.end);
     if (!markedSpan && (!hasPriceForm || MEASURES_AFTER_NON_PRICES.includes(measureAfter)))
@@ -100,6 +99,8 @@ export function findPrices(row: TextRow, format: MoneyFormat): Price[] {
 
     const cents = readCents(token.text, format);
     if (cents === null) return [];
+    const isPerUnit =
+      measureAfter === 'per' || measureAfter === 'each' || measureBefore === 'unitPrice';
     const start = tokens[startIndex]?.start ?? 0;
     const end = tokens[endIndex - 1]?.end ?? 0;
     return {
@@ -108,8 +109,8 @@ export function findPrices(row: TextRow, format: MoneyFormat): Price[] {
       tokenIndex,
       isNegative: isNegativeAmount(text.slice(0, start), text.slice(start, end), text.slice(end)),
       isRate:
-        ['at', 'times', 'rate'].includes(measureBefore ?? '') ||
-        ['per', 'each', 'times'].includes(measureAfter),
+        isPerUnit || MEASURES_BEFORE_RATES.includes(measureBefore) || measureAfter === 'times',
+      isPerUnit,
       hasCurrencyMark: markedSpan !== undefined,
     };
   });

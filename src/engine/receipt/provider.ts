@@ -2,167 +2,109 @@ import { MAX_NAME_LENGTH } from '@/types/limits';
 
 import { coversIndex, listValues } from './phrases';
 import { isBranded } from './product';
+import {
+  isBusinessName,
+  isGenericName,
+  listProviderTerms,
+  readName,
+  type ProviderTerm,
+} from './providerName';
 import type { Row } from './rows';
-import { tokenize } from './tokens';
 import { findProviderTerms } from './vocabulary/providers';
 
-type ProviderTerm = ReturnType<typeof findProviderTerms>[number]['value'];
-
 const MAX_HEADER_ROW_COUNT = 8;
-const MAX_NAME_WORD_COUNT = 8;
+/** Further down the header, a business word more often belongs to an address or a service. */
+const MAX_BUSINESS_NAME_COUNT = 3;
 
-/** Separates a name from a tagline, an address or the next field on its row. */
-const FIELD_SEPARATOR = / [-|·•/] |[,(:;!]/;
-const TERMS_AFTER_NAME: ProviderTerm[] = ['credential', 'customer', 'document', 'contact'];
+const WEB_ADDRESS = /^\S*[@.][a-z]{2}/;
+const STREET_ADDRESS = /^\d+,? \D+,/;
+const LABELLED_FIELD = /^[^:]{1,20}:/;
+const NAME_AFTER_WITH = /\b(?:with|avec|mit|con) ([A-ZÀ-Ü]\S+ [A-ZÀ-Ü].*)/;
 
-function listTerms(text: string): ProviderTerm[] {
-  return listValues(findProviderTerms(tokenize(text)));
+function isCustomerHeading(row: Row | undefined): boolean {
+  return !!row && isGenericName(row.text) && listProviderTerms(row.text).at(-1) === 'customer';
 }
 
-/** Restores letters that OCR read as digits, and an initial I that it read as l. */
-function repairWord(word: string): string {
-  const isUpperCase = word === word.toUpperCase();
-  const repairedWord = /[A-Za-z]{2}/.test(word)
-    ? word.replace(/0/g, 'o').replace(/1/g, isUpperCase ? 'i' : 'l')
-    : word;
-  // A word without a vowel, such as "MD" or "LLC", is an abbreviation.
-  return isUpperCase && /[AEIOUYÀ-Ü0]/.test(word)
-    ? repairedWord.toLowerCase().replace(/(?<=^|-)./g, (letter) => letter.toUpperCase())
-    : repairedWord.replace(/^l(?=[bcdfgmnrstv])/, 'I');
-}
-
-function formatName(name: string): string {
-  const isUpperCase = name === name.toUpperCase();
-  const shouldRepair = (word: string): boolean => isUpperCase || word !== word.toUpperCase();
-  return name.replace(/\S+/g, (word) => (shouldRepair(word) ? repairWord(word) : word));
-}
-
-/** The name at the start of `text`, without titles, credentials or the fields that follow it. */
-function readName(text: string): string | null {
-  const [field = ''] = text.replace(/^[^A-Za-zÀ-ž\d]+/, '').split(FIELD_SEPARATOR);
-  const tokens = tokenize(field);
-  const terms = findProviderTerms(tokens);
-  const prefixes = terms.filter(({ value }) => value === 'title' || value === 'practitionerLabel');
-  const startIndex = tokens.findIndex((_, index) => !coversIndex(prefixes, index));
-  const endIndex = terms.find(({ value }) => TERMS_AFTER_NAME.includes(value))?.startIndex;
-  const nameTokens = tokens.slice(startIndex, endIndex).filter(({ kind }) => kind !== 'symbol');
-  const [firstToken, lastToken] = [nameTokens[0], nameTokens.at(-1)];
-  if (startIndex === -1 || !firstToken || !lastToken) return null;
-
-  const name = field.slice(
-    firstToken.start,
-    lastToken.end + (/^\.$/.test(field.slice(lastToken.end)) ? 1 : 0),
+/** "Botox Cosmetic" is a product, but "The Botox Clinic" is a business. */
+function isProductRow({ tokens, products }: Row): boolean {
+  const hasBusinessTerm = findProviderTerms(tokens).some(
+    ({ value, startIndex }) => value === 'business' && !coversIndex(products, startIndex),
   );
-  const numberCount = nameTokens.filter(({ kind }) => kind === 'number').length;
-  const isPlausible =
-    /[A-Za-zÀ-ž]{3}/.test(name) &&
-    name.length <= MAX_NAME_LENGTH &&
-    nameTokens.length <= MAX_NAME_WORD_COUNT &&
-    (numberCount === 0 || (numberCount === 1 && listTerms(name).includes('business')));
-  return isPlausible ? formatName(name) : null;
+  return listValues(products).some(isBranded) && !hasBusinessTerm;
 }
 
-/** True for a description such as "Medical Aesthetics", which has no word of its own. */
-function isGeneric(name: string): boolean {
-  const tokens = tokenize(name);
-  const terms = findProviderTerms(tokens);
-  return tokens.every((_, index) => coversIndex(terms, index));
+function readHeaderName(row: Row, previousRow: Row | undefined): string | null {
+  const isOtherField = [WEB_ADDRESS, STREET_ADDRESS, LABELLED_FIELD].some((pattern) =>
+    pattern.test(row.text),
+  );
+  if (isOtherField || row.prices.length > 0 || isCustomerHeading(previousRow)) return null;
+
+  // A document title can precede the name on its row: "INVOICE Larkspur Aesthetics".
+  const [firstTerm] = findProviderTerms(row.tokens);
+  const hasTitle = firstTerm?.value === 'document' && firstTerm.startIndex === 0;
+  const start = hasTitle ? row.tokens[firstTerm.endIndex - 1]?.end : 0;
+  const name = readName(row.text.slice(start, row.dates[0]?.start));
+  return name && (!hasTitle || isBusinessName(name)) ? name : null;
 }
 
-function readNameAfterLabel(
-  row: Row,
-  nextRow: Row | undefined,
-  label: ProviderTerm,
-): string | null {
-  const match = findProviderTerms(row.tokens).find(({ value }) => value === label);
-  const labelEnd = match && row.tokens[match.endIndex - 1]?.end;
-  if (!match || labelEnd === undefined || row.columnTitles.length > 0) return null;
-  const textAfter = row.text.slice(labelEnd);
-  // In the middle of a row, only a colon tells a label from a word in a sentence.
-  if (label === 'practitionerLabel' && match.startIndex > 1 && !/^ ?:/.test(textAfter)) return null;
-  const name = readName(/\w/.test(textAfter) ? textAfter : (nextRow?.text ?? ''));
-  return name && /^[A-ZÀ-Ü]/.test(name) ? name : null;
+/** The names printed above the first item. */
+function listHeaderNames(rows: readonly Row[]): string[] {
+  const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
+  const itemIndex = topRows.findIndex((row) => row.columnTitles.length > 0 || isProductRow(row));
+  return (itemIndex === -1 ? topRows : topRows.slice(0, itemIndex)).flatMap(
+    (row, index) => readHeaderName(row, rows[index - 1]) ?? [],
+  );
 }
 
-function readTitledName(row: Row): string | null {
+/** The name after a label such as "Injector:", on the same row or the next. */
+function listLabelledNames(rows: readonly Row[], label: ProviderTerm): string[] {
+  return rows.flatMap((row, index) => {
+    const match = findProviderTerms(row.tokens).find(({ value }) => value === label);
+    if (!match || row.columnTitles.length > 0) return [];
+    const textAfter = row.text.slice(row.tokens[match.endIndex - 1]?.end);
+    // In the middle of a row, only a colon tells a role from a word in a sentence.
+    const isInSentence = match.startIndex > 1 && !/^ ?:/.test(textAfter);
+    if (label === 'practitionerLabel' && isInSentence) return [];
+
+    const name = readName(/\w/.test(textAfter) ? textAfter : (rows[index + 1]?.text ?? ''));
+    return name && /^[A-ZÀ-Ü]/.test(name) ? name : [];
+  });
+}
+
+/** A name with a title or credential, or after "with". */
+function readPractitionerName(row: Row): string | null {
   const terms = findProviderTerms(row.tokens);
   if (listValues(terms).includes('customer')) return null;
-  // Each of these follows a street name as often as it precedes a surname.
-  const title = terms.find(
-    ({ value, startIndex }) => value === 'title' && row.tokens[startIndex]?.key !== 'med',
-  );
-  const startsWithNumber = /^\d+ /.test(row.text);
-  if (title && !startsWithNumber)
-    return readName(row.text.slice(row.tokens[title.startIndex]?.start));
-  const withName = /(?:\bwith|\bavec|\bmit|\bcon) ([A-ZÀ-Ü]\S+ [A-ZÀ-Ü].*)/.exec(row.text)?.[1];
-  if (withName && row.prices.length + row.products.length === 0) return readName(withName);
+
+  // After a house number, "Dr" is a drive.
+  const title = /^\d+ /.test(row.text) ? undefined : terms.find(({ value }) => value === 'title');
+  if (title) return readName(row.text.slice(row.tokens[title.startIndex]?.start));
+
+  const nameAfterWith = NAME_AFTER_WITH.exec(row.text)?.[1];
+  const isPayment = row.prices.length > 0 || /^pa(id|y)/i.test(row.text);
+  if (nameAfterWith && !isPayment && row.products.length === 0) return readName(nameAfterWith);
+
   const hasCredential = listValues(terms).includes('credential') && !/\d/.test(row.text);
   return hasCredential ? readName(row.text) : null;
 }
 
-function readRowName(row: Row, previousRow: Row | undefined): string | null {
-  const followsCustomerLabel =
-    previousRow && isGeneric(previousRow.text) && listTerms(previousRow.text).at(-1) === 'customer';
-  const isOtherContent =
-    row.prices.length + row.columnTitles.length > 0 ||
-    /^[^ ]*[@.][a-z]{2}|^\d+,? \D+,|^[^:]{1,20}:/.test(row.text);
-  if (followsCustomerLabel || isOtherContent) return null;
-  // A document title may share the row, on either side of the name.
-  const [firstTerm] = findProviderTerms(row.tokens);
-  const hasLeadingTitle = firstTerm?.value === 'document' && firstTerm.startIndex === 0;
-  const start = hasLeadingTitle ? row.tokens[firstTerm.endIndex - 1]?.end : 0;
-  const name = readName(row.text.slice(start, row.dates[0]?.start));
-  return name && (!hasLeadingTitle || isBusinessName(name)) ? name : null;
-}
-
-function isBusinessName(name: string): boolean {
-  return listTerms(name).includes('business') && !isGeneric(name);
-}
-
-/** The rows above the first item. */
-function getHeaderRows(rows: readonly Row[]): Row[] {
-  const headerRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
-  const itemIndex = headerRows.findIndex(
-    (row) =>
-      row.columnTitles.length > 0 ||
-      (row.products.some(({ value }) => isBranded(value)) &&
-        !isBusinessName(row.text.replace(/cosmetic/i, ''))),
-  );
-  return itemIndex === -1 ? headerRows : headerRows.slice(0, itemIndex);
-}
-
-function findFirstName(
-  rows: readonly Row[],
-  readRow: (row: Row, index: number) => string | null,
-): string | undefined {
-  return rows.map(readRow).find((name) => name !== null);
-}
-
 /** A logo often sets a description below the name: "Lumen" above "Medical Aesthetics". */
 function joinLogoNames([name, description]: readonly string[]): string | undefined {
-  if (!name || isGeneric(name)) return undefined;
-  const joinedName = description && isGeneric(description) ? `${name} ${description}` : name;
+  if (!name || isGenericName(name)) return undefined;
+  const joinedName = description && isGenericName(description) ? `${name} ${description}` : name;
   return joinedName.length <= MAX_NAME_LENGTH ? joinedName : name;
 }
 
 /** Prefers the clinic, which stays the same across visits, to the practitioner. */
 export function findProviderName(rows: readonly Row[]): string | null {
-  const headerNames = getHeaderRows(rows).flatMap(
-    (row, index) => readRowName(row, rows[index - 1]) ?? [],
-  );
-  const findLabelledName = (
-    label: ProviderTerm,
-    searchedRows: readonly Row[],
-  ): string | undefined =>
-    findFirstName(searchedRows, (row, index) => readNameAfterLabel(row, rows[index + 1], label));
-
+  const headerNames = listHeaderNames(rows);
   return (
-    findLabelledName('businessLabel', getHeaderRows(rows)) ??
-    headerNames.slice(0, 3).find(isBusinessName) ??
-    findLabelledName('practitionerLabel', rows) ??
-    findFirstName(rows, readTitledName) ??
+    listLabelledNames(rows.slice(0, MAX_HEADER_ROW_COUNT), 'businessLabel')[0] ??
+    headerNames.slice(0, MAX_BUSINESS_NAME_COUNT).find(isBusinessName) ??
+    listLabelledNames(rows, 'practitionerLabel')[0] ??
+    rows.map(readPractitionerName).find(Boolean) ??
     joinLogoNames(headerNames) ??
-    findLabelledName('businessLabel', rows) ??
+    listLabelledNames(rows, 'businessLabel')[0] ??
     null
   );
 }

@@ -1,26 +1,25 @@
 import { getMinorDigitCount } from '../format';
-import { findCounts, type Count } from './counts';
-import { hasCharge, type ItemBlock } from './itemBlocks';
+import type { Count } from './counts';
+import type { ItemBlock } from './itemBlocks';
 import type { Price } from './prices';
-import type { Row } from './rows';
+import { hasCharge, type Row } from './rows';
+
+/** How many of something the line sells. */
+export type Quantity = Pick<Count, 'kind' | 'value'>;
 
 /** A bare number above this is a billing code. */
 const MAX_BARE_QUANTITY = 500;
+/** A table has few price columns, and the limit keeps the pairwise search small. */
+const MAX_PRICE_COUNT = 6;
 
-function isProductOf(quantity: number, unitCents: number, lineCents: number): boolean {
-  return Math.abs(quantity * unitCents - lineCents) < 1;
-}
-
-/** The count that multiplies an earlier price of the block into a later one. */
-function findMultiplier(counts: readonly Count[], prices: readonly Price[]): Count | undefined {
-  return counts.findLast(({ value }) =>
-    prices.some((unitPrice) =>
-      prices.some(
-        (linePrice) =>
-          linePrice !== unitPrice &&
-          linePrice.cents > 0 &&
-          isProductOf(value, unitPrice.cents, linePrice.cents),
-      ),
+/** True when `value` times one of `prices` gives another. */
+function isMultiplier(value: number, prices: readonly Price[]): boolean {
+  return prices.some((unitPrice) =>
+    prices.some(
+      (linePrice) =>
+        linePrice !== unitPrice &&
+        linePrice.cents > 0 &&
+        Math.abs(value * unitPrice.cents - linePrice.cents) < 1,
     ),
   );
 }
@@ -29,56 +28,49 @@ function findMultiplier(counts: readonly Count[], prices: readonly Price[]): Cou
 function findPriceLikeQuantity(
   { rows, columnTitles }: ItemBlock,
   currency: string,
-): number | undefined {
-  const prices = rows.find((row) => row.prices.length >= 2)?.prices ?? [];
-  const quantityIndex = columnTitles.indexOf('quantity');
-  const price = prices[quantityIndex > columnTitles.indexOf('price') ? 1 : 0];
-  if (!price || price.hasCurrencyMark || price === prices.at(-1)) return undefined;
+): Quantity | null {
+  const prices = rows.find((row) => row.prices.length >= 2)?.prices.slice(0, MAX_PRICE_COUNT) ?? [];
+  const columnIndex = columnTitles.indexOf('quantity');
+  const price = prices[columnIndex > columnTitles.indexOf('price') && prices.length > 2 ? 1 : 0];
+  if (!price || price.hasCurrencyMark) return null;
 
-  const quantity = price.cents / 10 ** getMinorDigitCount(currency);
-  const others = prices.filter((other) => other !== price);
-  const isConfirmed = findMultiplier([{ kind: 'bare', value: quantity, tokenIndex: 0 }], others);
-  const isOnlyUnmarked = others.every((other) => other.hasCurrencyMark);
-  return isConfirmed || (quantityIndex !== -1 && isOnlyUnmarked) ? quantity : undefined;
+  const value = price.cents / 10 ** getMinorDigitCount(currency);
+  const otherPrices = prices.filter((other) => other !== price);
+  const isOnlyUnmarked = columnIndex !== -1 && otherPrices.every((other) => other.hasCurrencyMark);
+  return isOnlyUnmarked || isMultiplier(value, otherPrices) ? { kind: 'quantity', value } : null;
 }
 
-/** A bare number is a quantity beside the prices, or at the start of a row that has no numbering. */
-function findBareQuantity(
-  row: Row,
-  { columnTitles }: ItemBlock,
-  priceGroupIndex: number,
-): Count | undefined {
-  const counts = findCounts(row).filter(
-    ({ kind, value, tokenIndex }) =>
-      kind === 'bare' && value <= MAX_BARE_QUANTITY && tokenIndex !== priceGroupIndex,
+/** A bare number is a quantity between the name and the price, or first in an unnumbered row. */
+function findBareQuantity(row: Row, { columnTitles }: ItemBlock): Count | undefined {
+  const counts = row.counts.filter(
+    ({ kind, value }) => kind === 'bare' && value <= MAX_BARE_QUANTITY,
+  );
+  const nameEndIndex = row.products[0]?.endIndex ?? 0;
+  const priceIndex = hasCharge(row) ? (row.prices.at(-1)?.tokenIndex ?? 0) : 0;
+  const countAfterName = counts.findLast(
+    ({ tokenIndex }) => tokenIndex > 0 && tokenIndex >= nameEndIndex && tokenIndex < priceIndex,
   );
   const isNumbered = columnTitles[0] === 'position' || /^\d+[.)] /.test(row.text);
-  const isAfterName = ({ tokenIndex }: Count): boolean =>
-    hasCharge(row) &&
-    tokenIndex >= (row.products[0]?.endIndex ?? 0) &&
-    tokenIndex < (row.prices.at(-1)?.tokenIndex ?? 0);
-  const isLeading = ({ tokenIndex }: Count): boolean =>
-    tokenIndex === 0 && !isNumbered && row.products.length + row.prices.length > 0;
-  return (
-    counts.findLast((count) => count.tokenIndex > 0 && isAfterName(count)) ?? counts.find(isLeading)
-  );
+  const canLead = !isNumbered && row.products.length + row.prices.length > 0;
+  return countAfterName ?? counts.find(({ tokenIndex }) => canLead && tokenIndex === 0);
 }
 
-/** The number of things sold on the line, or the dose that its unit price applies to. */
-export function findQuantity(
-  block: ItemBlock,
-  priceGroupIndex: number,
-  currency: string,
-): Pick<Count, 'kind' | 'value'> | undefined {
-  const counts = block.rows.flatMap(findCounts);
-  // A table has few price columns, and the limit keeps the pairwise search small.
-  const prices = block.rows.flatMap((row) => row.prices).slice(0, 6);
-  const priceLikeQuantity = findPriceLikeQuantity(block, currency);
-  if (priceLikeQuantity) return { kind: 'quantity', value: priceLikeQuantity };
+/** A printed unit price and line total imply the quantity between them. */
+function deriveQuantity(prices: readonly Price[]): Quantity | null {
+  const rate = prices.find((price) => price.isPerUnit);
+  const charge = prices.findLast((price) => !price.isRate);
+  const value = rate && charge ? charge.cents / rate.cents : 0;
+  return Number.isInteger(value) && value > 1 ? { kind: 'quantity', value } : null;
+}
 
+export function findQuantity(block: ItemBlock, currency: string): Quantity | null {
+  const counts = block.rows.flatMap((row) => row.counts);
+  const prices = block.rows.flatMap((row) => row.prices).slice(0, MAX_PRICE_COUNT);
   return (
-    findMultiplier(counts, prices) ??
+    counts.findLast(({ value }) => isMultiplier(value, prices)) ??
+    findPriceLikeQuantity(block, currency) ??
     counts.find((count) => count.kind === 'quantity') ??
-    block.rows.map((row) => findBareQuantity(row, block, priceGroupIndex)).find(Boolean)
+    block.rows.map((row) => findBareQuantity(row, block)).find(Boolean) ??
+    (counts.length === 0 ? deriveQuantity(prices) : null)
   );
 }

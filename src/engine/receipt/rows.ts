@@ -1,9 +1,10 @@
 import type { Product } from '@/types/product';
 
+import { findCounts, type Count } from './counts';
 import { findCurrencies } from './currency';
 import { coversIndex, listValues, type PhraseMatch } from './phrases';
 import { findPrices, type MoneyFormat, type Price } from './prices';
-import { findProducts } from './product';
+import { findRowProducts } from './product';
 import { classifyLabel, findSummaryEntries, type SummaryEntry } from './summary';
 import type { TextRow } from './textRows';
 import { findColumnTitles, findItemExclusions } from './vocabulary/items';
@@ -14,11 +15,20 @@ export type ColumnTitle = ReturnType<typeof findColumnTitles>[number]['value'];
 export interface Row extends TextRow {
   prices: Price[];
   products: PhraseMatch<Product>[];
+  counts: Count[];
   /** True when a word marks the row as a retail product, another service or a notice. */
   hasExclusion: boolean;
-  summaryEntries: SummaryEntry[];
   /** Empty unless the row is the header of a table. */
   columnTitles: ColumnTitle[];
+  summaryEntries: SummaryEntry[];
+}
+
+export function hasCharge(row: Row): boolean {
+  return row.prices.some((price) => !price.isRate);
+}
+
+export function hasMarkedCount(row: Row): boolean {
+  return row.counts.some(({ kind }) => kind !== 'bare');
 }
 
 export function hasOnlyAmounts({ tokens }: TextRow): boolean {
@@ -33,46 +43,60 @@ function readColumnTitles({ tokens }: TextRow): ColumnTitle[] {
   return isHeader && titles.includes('price') ? titles : [];
 }
 
-/** A reduction is a summary row even if it names a product; "Botox, 10% off $432" is an item. */
-function isItemRow(row: Row): boolean {
-  return row.products.length > 0 && !row.hasExclusion && !row.prices.at(-1)?.isNegative;
-}
-
 function readRow(textRow: TextRow, format: MoneyFormat): Row {
   const prices = findPrices(textRow, format);
-  const products = findProducts(textRow.tokens);
-  const columnTitles = readColumnTitles(textRow);
-  const hasExclusion = findItemExclusions(textRow.tokens).some(
-    ({ startIndex }) => !coversIndex(products, startIndex),
-  );
-  const row: Row = { ...textRow, prices, products, hasExclusion, columnTitles, summaryEntries: [] };
-  if (isItemRow(row)) return row;
-
-  const summaryEntries = findSummaryEntries(textRow, prices, format);
-  const lastPrice = prices.at(-1);
-  const isUnlabelledReduction = summaryEntries.length === 0 && lastPrice?.isNegative;
+  const products = findRowProducts(textRow.tokens, prices);
   return {
-    ...row,
-    summaryEntries: isUnlabelledReduction
-      ? [{ kind: 'discount', cents: lastPrice.cents }]
-      : summaryEntries,
+    ...textRow,
+    prices,
+    products,
+    counts: findCounts(textRow, prices, products),
+    hasExclusion: findItemExclusions(textRow.tokens).some(
+      ({ startIndex }) => !coversIndex(products, startIndex),
+    ),
+    columnTitles: readColumnTitles(textRow),
+    summaryEntries: findSummaryEntries(textRow, prices, format),
   };
 }
 
-/** Gives an amount that stands alone the label from the row above it. */
-function inheritLabel(row: Row, previousRow: Row | undefined): Row {
+/** "Botox promo $199" is an item above the subtotal and a discount below it. */
+function isItem(row: Row, previousRow: Row | undefined, isBelowSubtotal: boolean): boolean {
+  if (row.products.length > 0)
+    return !row.hasExclusion && (!isBelowSubtotal || hasMarkedCount(row));
+  // "20 units, 10% off $216" prices the product above it.
+  const followsUnpricedProduct = !!previousRow?.products.length && !hasCharge(previousRow);
+  return followsUnpricedProduct && hasMarkedCount(row);
+}
+
+/** An amount that stands alone takes its label from the row above. */
+function readEntryWithLabelAbove(row: Row, labelRow: Row | undefined): SummaryEntry[] {
   const [price] = row.prices;
-  if (!price || !previousRow || !hasOnlyAmounts(row)) return row;
-  const { prices, products, columnTitles, tokens } = previousRow;
-  if (prices.length + products.length + columnTitles.length > 0) return row;
-  const kind = classifyLabel(tokens);
-  return kind
-    ? { ...row, summaryEntries: [{ kind, cents: price.groupedCents ?? price.cents }] }
-    : row;
+  if (!price || !labelRow || !hasOnlyAmounts(row)) return [];
+  const { prices, products, columnTitles, tokens } = labelRow;
+  const isLabel = prices.length + products.length + columnTitles.length === 0;
+  const kind = isLabel ? classifyLabel(tokens) : null;
+  return kind ? [{ kind, cents: price.groupedCents ?? price.cents }] : [];
+}
+
+function resolveSummaryEntries(
+  row: Row,
+  previousRow: Row | undefined,
+  isBelowSubtotal: boolean,
+): SummaryEntry[] {
+  const lastPrice = row.prices.at(-1);
+  if (!lastPrice?.isNegative && isItem(row, previousRow, isBelowSubtotal)) return [];
+  if (row.summaryEntries.length > 0) return row.summaryEntries;
+
+  const entries = readEntryWithLabelAbove(row, previousRow);
+  const isUnlabelledReduction = entries.length === 0 && lastPrice?.isNegative;
+  return isUnlabelledReduction ? [{ kind: 'discount', cents: lastPrice.cents }] : entries;
 }
 
 export function readRows(textRows: readonly TextRow[], format: MoneyFormat): Row[] {
-  return textRows
-    .map((textRow) => readRow(textRow, format))
-    .map((row, index, rows) => inheritLabel(row, rows[index - 1]));
+  const rows = textRows.map((textRow) => readRow(textRow, format));
+  const subtotalIndex = rows.findLastIndex((row) => row.summaryEntries[0]?.kind === 'subtotal');
+  return rows.map((row, index) => {
+    const isBelowSubtotal = subtotalIndex !== -1 && index > subtotalIndex;
+    return { ...row, summaryEntries: resolveSummaryEntries(row, rows[index - 1], isBelowSubtotal) };
+  });
 }

@@ -39,7 +39,13 @@ export function classifyLabel(tokens: readonly Token[]): SummaryKind | null {
   const terms = listValues(findSummaryTerms(tokens));
   const kind = KINDS_BY_PRECEDENCE.find((candidate) => terms.includes(candidate));
   if (!kind) return null;
-  if (terms.includes('informational')) return kind === 'discount' ? kind : 'informational';
+  if (terms.includes('informational') && kind !== 'discount') {
+    // In "Qty: 2 Total" the number ends one field, and the label of the amount starts after it.
+    const numberIndex = tokens.findLastIndex(
+      (token, index) => token.kind === 'number' && tokens[index + 1]?.text !== '%',
+    );
+    return (numberIndex !== -1 && classifyLabel(tokens.slice(numberIndex + 1))) || 'informational';
+  }
 
   // A qualifier turns "Total GST" into "Total incl. GST" or "Total excl. GST".
   const firstKind = terms.find((term) => term !== 'including' && term !== 'excluding');

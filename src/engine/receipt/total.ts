@@ -2,7 +2,7 @@ import { sumBy } from '../collections';
 import { listValues } from './phrases';
 import type { Row } from './rows';
 import type { SummaryEntry, SummaryKind } from './summary';
-import { findSummaryTerms } from './vocabulary/summary';
+import { findAmountLabels, findSummaryTerms } from './vocabulary/summary';
 
 type Entries = readonly SummaryEntry[];
 
@@ -22,7 +22,7 @@ function listEntries(rows: readonly Row[]): SummaryEntry[] {
   const entries: SummaryEntry[] = [];
   for (const row of rows) {
     const isTaxTable = listValues(findSummaryTerms(row.tokens)).includes('taxTable');
-    if (isTaxTable && entries.some(isTotal)) break;
+    if (isTaxTable && entries.length > 0) break;
     entries.push(...row.summaryEntries);
   }
   return entries;
@@ -83,11 +83,21 @@ function inferTotal(entries: Entries): number | null {
   return paidCents - sumKind(entries, 'change') - sumKind(entries, 'tip');
 }
 
+/** A card slip has one "Amount". It is a last resort, since an item can have that label too. */
+function findAmountRow(rows: readonly Row[]): number | null {
+  const [row, otherRow] = rows.filter(
+    ({ tokens, prices }) => prices.length === 1 && findAmountLabels(tokens)[0]?.startIndex === 0,
+  );
+  return (!otherRow && row?.prices[0]?.cents) || null;
+}
+
 /** The grand total after discounts and tax, before any tip, deposit or other payment. */
 export function findTotal(rows: readonly Row[]): number | null {
   const entries = listEntries(rows);
   const totalIndex = findTotalIndex(entries);
   const total = entries[totalIndex];
-  const cents = total ? adjustTotal(total, entries.slice(0, totalIndex)) : inferTotal(entries);
+  const cents = total
+    ? adjustTotal(total, entries.slice(0, totalIndex))
+    : (inferTotal(entries) ?? findAmountRow(rows));
   return cents !== null && cents >= 0 ? cents : null;
 }

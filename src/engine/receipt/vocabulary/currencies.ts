@@ -5,6 +5,7 @@ export const findCurrencyMarks = createTagFinder({
   dollar: '$',
   yen: '¥',
   krone: 'kr',
+  rupee: 'rs',
   AED: 'aed',
   AUD: 'aud, a$, au$',
   BRL: 'brl, r$',
@@ -35,6 +36,7 @@ export const findCurrencyMarks = createTagFinder({
 export const CURRENCIES_BY_SHARED_SIGN: Readonly<Record<string, readonly string[]>> = {
   dollar: ['USD', 'ARS', 'AUD', 'CAD', 'CLP', 'COP', 'HKD', 'MXN', 'NZD', 'SGD', 'TWD', 'UYU'],
   yen: ['JPY', 'CNY'],
+  rupee: ['INR', 'LKR', 'NPR', 'PKR'],
   krone: ['SEK', 'DKK', 'ISK', 'NOK'],
 };
 

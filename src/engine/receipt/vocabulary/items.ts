@@ -18,9 +18,10 @@ export const findMeasures = createTagFinder({
   pieces: 'pc, pcs, stk, stück',
   per: '/, per, pro, par, por, la, le',
   each: 'ea, each, apiece, chacun, c/u',
-  rate: `unit price, rate, from, starting at, starts at, reg, regular, reg price, regular price,
-    list price, original price, was, einzelpreis, ab, prix unitaire, pu, à partir de,
-    precio unitario, desde`,
+  unitPrice: `unit price, price per unit, price each, rate, einzelpreis, prix unitaire, pu,
+    precio unitario`,
+  listPrice: `from, starting at, starts at, reg, regular, reg price, regular price, list price,
+    original price, was, ab, statt, à partir de, desde`,
   otherMeasure: `%, area, areas, zone, zones, zonen, zona, zonas, region, regionen, areale, site,
     sites, min, mins, minutes, hr, hour, h, am, pm, day, days, week, weeks, wk, month, months, mg,
     g, oz, pts, points, fach, lines`,
@@ -45,7 +46,7 @@ export const findItemExclusions = createTagFinder({
 export const findPriceNotes = createTagFinder({
   free: `complimentary, free, no charge, n/c, prepaid, pre paid, redeemed, included, kostenlos,
     offert, offerte, gratuit, gratis, incluido`,
-  regularPrice: 'reg price, regular price, original price, was',
+  regularPrice: 'reg price, regular price, original price, was, includes, incl, statt',
   lineDiscount: 'item discount, line discount, positionsrabatt, artikelrabatt',
 });
 
@@ -57,7 +58,8 @@ export const findColumnTitles = createTagFinder({
     unidades`,
   price: `price, unit price, rate, each, preis, einzelpreis, prix, pu, p.u, precio, amount, amt,
     total, subtotal, charge, charges, fee, betrag, gesamt, gesamtpreis, summe, montant, importe`,
-  adjustment: 'tax, vat, gst, mwst, ust, tva, iva, paid, payment, payments, balance, adj',
+  adjustment: 'tax, vat, gst, mwst, ust, tva, iva, paid, payment, payments, adj',
+  balance: 'balance, saldo, solde',
 });
 
 /** Titles of documents that list treatments which have not taken place. */

@@ -36,3 +36,7 @@ export const findSummaryTerms = createTagFinder({
   taxTable: `gst summary, tax summary, vat summary, gst analysis, vat analysis, vat breakdown,
     tax breakdown`,
 });
+
+export const findAmountLabels = createTagFinder({
+  amount: 'amount, sale amount, fee, cost, betrag, honorar, montant, honoraires, importe',
+});

@@ -1,0 +1,82 @@
+import { coversIndex } from './phrases';
+import { readCents, type MoneyFormat, type Price } from './prices';
+import { hasCharge, type ColumnTitle, type Row } from './rows';
+
+/** A line can exceed the total by the discounts on the whole receipt. */
+const MAX_LINE_TO_TOTAL_RATIO = 1.25;
+
+function removeCounts(row: Row, tokenIndexes: readonly number[]): Row['counts'] {
+  return row.counts.filter(({ tokenIndex }) => !tokenIndexes.includes(tokenIndex));
+}
+
+/** In "1 150,00" the 1 is a thousands group, unless it is the quantity or ends the name. */
+function isThousandsGroup(row: Row, price: Price, columnTitles: readonly ColumnTitle[]): boolean {
+  const groupIndex = price.tokenIndex - 1;
+  const isFirstCount = !row.counts.some(({ tokenIndex }) => tokenIndex < groupIndex);
+  const isFollowedByTotal = price !== row.prices.at(-1);
+  const isQuantity = isFirstCount && (columnTitles.includes('quantity') || isFollowedByTotal);
+  const multipliesIntoTotal = row.prices.some(
+    (other) =>
+      other !== price &&
+      other.groupedCents === null &&
+      other.cents === Number(row.tokens[groupIndex]?.text) * price.cents,
+  );
+  return !isQuantity && !multipliesIntoTotal && !coversIndex(row.products, groupIndex);
+}
+
+export function joinThousandsGroups(
+  row: Row,
+  columnTitles: readonly ColumnTitle[],
+  totalCents: number | null,
+): Row {
+  const maxCents = (totalCents ?? 0) * MAX_LINE_TO_TOTAL_RATIO;
+  const groupedPrices = row.prices.filter(
+    (price) =>
+      (price.groupedCents ?? Infinity) <= maxCents && isThousandsGroup(row, price, columnTitles),
+  );
+  return {
+    ...row,
+    prices: row.prices.map((price) =>
+      groupedPrices.includes(price)
+        ? { ...price, cents: price.groupedCents ?? price.cents }
+        : price,
+    ),
+    counts: removeCounts(
+      row,
+      groupedPrices.map((price) => price.tokenIndex - 1),
+    ),
+  };
+}
+
+function promoteBarePrice(row: Row, totalCents: number, format: MoneyFormat): Row {
+  const tokenIndex = row.tokens.length - 1;
+  const text = row.tokens[tokenIndex]?.text ?? '';
+  const isBare = row.counts.some(
+    (count) => count.kind === 'bare' && count.tokenIndex === tokenIndex,
+  );
+  const cents =
+    isBare && row.products.length > 0 && text.length >= 2 ? readCents(text, format) : null;
+  if (cents === null || cents > totalCents * MAX_LINE_TO_TOTAL_RATIO) return row;
+
+  const price: Price = {
+    cents,
+    tokenIndex,
+    groupedCents: null,
+    isNegative: false,
+    isRate: false,
+    isPerUnit: false,
+    hasCurrencyMark: false,
+  };
+  return { ...row, prices: [...row.prices, price], counts: removeCounts(row, [tokenIndex]) };
+}
+
+/** An informal receipt ends each item with a bare integer: "Botox 24u forehead 288". */
+export function promoteBarePrices(
+  rows: readonly Row[],
+  totalCents: number | null,
+  format: MoneyFormat,
+): readonly Row[] {
+  const hasFormalPrices = rows.some((row) => row.summaryEntries.length === 0 && hasCharge(row));
+  if (hasFormalPrices || totalCents === null) return rows;
+  return rows.map((row) => promoteBarePrice(row, totalCents, format));
+}
