@@ -1,0 +1,2 @@
+export const DOCUMENT_KEY = 'evenfall/document';
+export const ENTITLEMENT_KEY = 'evenfall/entitlement';
