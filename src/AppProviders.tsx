@@ -1,0 +1,47 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { OnboardingGate } from './components/onboarding/OnboardingGate';
+import { AppLifecycle } from './components/shell/AppLifecycle';
+import { LaunchGate } from './components/shell/LaunchGate';
+import { useColors } from './constants/theme';
+import type { Services } from './services/services';
+import { ServicesContext } from './services/ServicesContext';
+import { launchApp } from './state/launch';
+import { createAppStore } from './state/store';
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  const { background } = useColors();
+
+  useEffect(() => {
+    store.dispatch(launchApp());
+  }, [store]);
+
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider preload={false}>
+              <StatusBar style="auto" />
+              <AppLifecycle />
+              <LaunchGate>
+                <OnboardingGate>{children}</OnboardingGate>
+              </LaunchGate>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLogTreatment } from '@/components/hooks/useLogTreatment';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stacks';
+import { useAppSelector } from '@/state/hooks';
+import { selectLastFullVisitId } from '@/state/selectors';
+
+export function HomeActions(): ReactElement {
+  const logTreatment = useLogTreatment();
+  const lastVisitId = useAppSelector(selectLastFullVisitId);
+  return (
+    <Row wrap gap="sm">
+      <Button label="Log treatment" icon="add" onPress={logTreatment} style={styles.log} />
+      <Button
+        label="Repeat"
+        icon="repeat"
+        variant="secondary"
+        onPress={() => logTreatment(lastVisitId)}
+        style={styles.repeat}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  log: { flexGrow: 100, maxWidth: '100%' },
+  repeat: { flexGrow: 1 },
+});

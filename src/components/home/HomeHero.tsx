@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { FaceLegend } from '@/components/faceMap/FaceLegend';
+import { FaceMap } from '@/components/faceMap/FaceMap';
+import { Hero } from '@/components/ui/Hero';
+import { Column } from '@/components/ui/Stacks';
+import { SPACING } from '@/constants/layout';
+import { FACE_HEIGHT, FACE_WIDTH } from '@/data/faceGeometry';
+import { useAppSelector } from '@/state/hooks';
+import { selectZoneStates } from '@/state/selectors';
+import type { FaceView } from '@/types/zone';
+
+const MIN_MAP_HEIGHT = 250;
+/** The height that the header, the first card, the buttons and the tab bar need. */
+const RESERVED_HEIGHT = 450;
+
+export function HomeHero({ view }: { view: FaceView }): ReactElement {
+  const zoneStates = useAppSelector(selectZoneStates);
+  const windowSize = useWindowDimensions();
+  const mapHeight = Math.max(MIN_MAP_HEIGHT, windowSize.height - RESERVED_HEIGHT);
+  const mapWidth = Math.min(
+    (mapHeight * FACE_WIDTH) / FACE_HEIGHT,
+    windowSize.width - 2 * SPACING.gutter,
+  );
+  return (
+    <Hero isOverlapped>
+      <Column gap="sm" style={styles.content}>
+        <FaceMap
+          hasHalo
+          view={view}
+          width={mapWidth}
+          appearances={zoneStates}
+          defaultAppearance="untreated"
+          onZonePress={(zoneId) => router.push(`/zone/${zoneId}`)}
+        />
+        {zoneStates.size > 0 && <FaceLegend />}
+      </Column>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.md } });
