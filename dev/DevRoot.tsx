@@ -1,0 +1,46 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+
+import { createDevServices } from './createDevServices';
+import { createDevClock } from './devClock';
+import type { DevServices } from './devServices';
+import { readLaunchOptions } from './launchOptions';
+import { DevMenu } from './menu/DevMenu';
+import { applyScenario } from './scenarios/scenarios';
+
+declare global {
+  /** Set by a Playwright test to configure the stand-ins before the app launches. */
+  var configureDevServices: ((services: DevServices) => void | Promise<void>) | undefined;
+  /** Lets a Playwright test inspect and change the stand-ins while the app runs. */
+  var devServices: DevServices;
+}
+
+const { scenarioName, isMenuVisible } = readLaunchOptions();
+const clock = createDevClock();
+const services = createDevServices(clock, scenarioName === null);
+globalThis.devServices = services;
+
+async function prepareServices(): Promise<void> {
+  if (scenarioName) await applyScenario(scenarioName, services);
+  await globalThis.configureDevServices?.(services);
+  // The benchmark measures launch from here, so that generating sample data is not counted.
+  performance.mark('servicesPrepared');
+}
+
+export function DevRoot(): ReactNode {
+  const [launchCount, setLaunchCount] = useState(0);
+  const relaunchApp = (): void => setLaunchCount((count) => count + 1);
+
+  useEffect(() => {
+    prepareServices().then(() => setLaunchCount(1));
+  }, []);
+
+  if (launchCount === 0) return null;
+  return (
+    <>
+      <AppRoot key={launchCount} services={services} />
+      {isMenuVisible && <DevMenu services={services} clock={clock} onRelaunch={relaunchApp} />}
+    </>
+  );
+}
