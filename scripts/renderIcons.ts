@@ -1,7 +1,6 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
-
 import { PALETTES } from '@/constants/colors';
 import { MARK } from '@/constants/mark';
 

@@ -1,0 +1,3 @@
+import { startPreviewServer } from './previewServer';
+
+startPreviewServer(Number(process.argv[2]));
