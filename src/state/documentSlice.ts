@@ -24,7 +24,7 @@ export interface DurationChange {
 
 /** Reading rows through the draft would create a proxy for each one. */
 function readRows<Row>(draftRows: Row[]): Row[] {
-  return original(draftRows as Draft<Row[]>) as Row[];
+  return original<Row[]>(draftRows as Draft<Row[]>);
 }
 
 function upsertRow<Row extends { id: string }>(draftRows: Row[], row: Row): void {
