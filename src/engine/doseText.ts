@@ -1,8 +1,8 @@
 import type { UnitType } from '@/types/product';
 
-import { getUniqueValues, groupBy, sumBy } from './collections';
+import { getUniqueValues, groupBy } from './collections';
 import { formatNumber } from './format';
-import { fromThousandths, toThousandths } from './split';
+import { sumAmounts } from './split';
 import { formatAmount, UNIT_LABELS } from './totals';
 import type { ZoneRecord } from './visits';
 
@@ -21,10 +21,7 @@ function buildTerms(records: readonly ZoneRecord[]): DoseTerm[] {
   );
   return [...groups.values()].map((group) => ({
     unitType: group[0].unitType,
-    amount:
-      group[0].amount === null
-        ? null
-        : fromThousandths(sumBy(group, (record) => toThousandths(record.amount ?? 0))),
+    amount: group[0].amount === null ? null : sumAmounts(group.map((record) => record.amount ?? 0)),
   }));
 }
 

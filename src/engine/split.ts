@@ -1,5 +1,7 @@
 import { AMOUNT_DECIMAL_COUNT } from '@/types/limits';
 
+import { sumBy } from './collections';
+
 const THOUSANDTHS_PER_UNIT = 10 ** AMOUNT_DECIMAL_COUNT;
 
 /** Amounts are added and divided as integer thousandths, so that 0.1 + 0.2 is exactly 0.3. */
@@ -20,4 +22,21 @@ export function splitEqually(total: number, partCount: number): number[] {
 
 export function splitAmount(amount: number, partCount: number): number[] {
   return splitEqually(toThousandths(amount), partCount).map(fromThousandths);
+}
+
+export function sumAmounts(amounts: readonly number[]): number {
+  return fromThousandths(sumBy(amounts, toThousandths));
+}
+
+/** Splits `total` into equal shares and gives each group its count of them. */
+export function splitByCounts(total: number, shareCounts: readonly number[]): number[] {
+  const shares = splitEqually(
+    total,
+    sumBy(shareCounts, (count) => count),
+  );
+  return shareCounts.map((count) => sumBy(shares.splice(0, count), (share) => share));
+}
+
+export function splitAmountByCounts(amount: number, shareCounts: readonly number[]): number[] {
+  return splitByCounts(toThousandths(amount), shareCounts).map(fromThousandths);
 }

@@ -23,6 +23,8 @@ export const UNIT_LABELS: Record<UnitType, { singular: string; plural: string }>
   vial: { singular: 'vial', plural: 'vials' },
 };
 
+export const MISSING_AMOUNTS_TEXT = 'Some amounts missing';
+
 const UNIT_TYPES = Object.keys(UNIT_LABELS) as UnitType[];
 
 /** Sums amounts by unit. Syringes become mL only when the product defines a syringe size. */

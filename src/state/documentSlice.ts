@@ -1,19 +1,13 @@
 import { createSlice, original, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 
 import { createEmptyDocument, FALLBACK_CURRENCY } from '@/engine/document';
+import type { VisitChange } from '@/engine/draft/draftToVisit';
 import type { LogDocument } from '@/types/document';
 import type { CalendarDate } from '@/types/primitives';
-import type { Product, ProductCategory } from '@/types/product';
-import type { Photo, Provider, Treatment, ZoneTreatment } from '@/types/records';
+import type { ProductCategory } from '@/types/product';
+import type { Photo, Provider } from '@/types/records';
 import type { Settings } from '@/types/settings';
 import type { ZoneId } from '@/types/zone';
-
-export interface VisitChange {
-  treatment: Treatment;
-  zoneTreatments: ZoneTreatment[];
-  newProviders: Provider[];
-  newProducts: Product[];
-}
 
 export interface DurationChange {
   zoneIds: ZoneId[];
@@ -42,8 +36,8 @@ const documentSlice = createSlice({
       Object.assign(draft.settings, payload);
     },
     visitSaved(draft, { payload }: PayloadAction<VisitChange>) {
-      draft.providers.push(...payload.newProviders);
-      draft.customProducts.push(...payload.newProducts);
+      for (const provider of payload.newProviders) upsertRow(draft.providers, provider);
+      for (const product of payload.newProducts) upsertRow(draft.customProducts, product);
       upsertRow(draft.treatments, payload.treatment);
       draft.zoneTreatments = readRows(draft.zoneTreatments)
         .filter((row) => row.treatmentId !== payload.treatment.id)

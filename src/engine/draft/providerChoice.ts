@@ -1,0 +1,23 @@
+import type { Provider } from '@/types/records';
+
+import { cleanName, findByName } from '../names';
+import type { VisitDraft } from './draft';
+
+export interface ProviderContext {
+  providers: readonly Provider[];
+  createId(): string;
+}
+
+/** Selects the provider whose name or clinic is `name`, or adds a new one to the draft. */
+export function chooseProviderByName(
+  draft: VisitDraft,
+  name: string,
+  { providers, createId }: ProviderContext,
+): VisitDraft {
+  const knownProvider =
+    findByName([...providers, ...draft.newProviders], name, (provider) => provider.name) ??
+    findByName(providers, name, (provider) => provider.clinic ?? '');
+  if (knownProvider) return { ...draft, providerId: knownProvider.id };
+  const provider = { id: createId(), name: cleanName(name) };
+  return { ...draft, providerId: provider.id, newProviders: [...draft.newProviders, provider] };
+}
