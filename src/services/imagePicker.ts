@@ -1,7 +1,12 @@
 export type ImageSource = 'camera' | 'library';
 
 export type PickImageResult =
-  | { status: 'picked'; uri: string }
+  | {
+      status: 'picked';
+      uri: string;
+      /** The capture time as an ISO timestamp; absent when the image does not record one. */
+      takenAt?: string;
+    }
   | { status: 'cancelled' }
   | { status: 'denied' }
   | { status: 'failed' };
