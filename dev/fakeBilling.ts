@@ -1,32 +1,113 @@
-import type { Billing, StoreEntitlement } from '@/services/billing';
+import { addDays } from 'date-fns/addDays';
+
+import { ANNUAL_PLAN, MONTHLY_PLAN } from '@/data/subscriptions';
+import {
+  NO_SUBSCRIPTION,
+  type Billing,
+  type PurchaseResult,
+  type StoreEntitlement,
+} from '@/services/billing';
 import type { System } from '@/services/system';
 
-const YEAR_MS = 365 * 86_400_000;
+const TRIAL_DAYS = 7;
+const MONTH_DAYS = 30;
+const YEAR_DAYS = 365;
+/** Longer than the app's own timeout. */
+const TIMEOUT_MS = 30_000;
+
+interface CallFault {
+  delayMs: number;
+  isRejected: boolean;
+}
 
 export interface FakeBilling extends Billing {
   /** The store's current answer. */
   entitlement: StoreEntitlement;
+  /** While true, every call rejects. */
+  isOffline: boolean;
+  isTrialEligible: boolean;
+  /** The result of every purchase. */
+  purchaseStatus: PurchaseResult['status'];
+  failNextCall(): void;
+  /** The answer is computed when the call is made and delivered `delayMs` later. */
+  delayNextCall(delayMs: number): void;
+  timeOutNextCall(): void;
   /** Grants an annual subscription that starts now. */
   grantPremium(): void;
+  grantTrial(): void;
+  /** Answers with a subscription whose `expiresAt` is `dayCount` days in the past. */
+  setExpiryInPast(dayCount: number): void;
+  endSubscription(): void;
+  /** Tells the running app that `entitlement` was changed outside it. */
+  emitUpdate(): void;
 }
 
 export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
+  let nextFault: CallFault | null = null;
+  let updateListener: (() => void) | undefined;
+
+  function setSubscription(productId: string, remainingDays: number): void {
+    const expiresAt = addDays(clock.getNow(), remainingDays).toISOString();
+    fake.entitlement = { isPremium: true, productId, expiresAt };
+  }
+
+  function completePurchase(productId: string): PurchaseResult {
+    if (fake.purchaseStatus !== 'purchased') return { status: fake.purchaseStatus };
+    if (productId === MONTHLY_PLAN.productId) setSubscription(productId, MONTH_DAYS);
+    else if (fake.isTrialEligible) fake.grantTrial();
+    else fake.grantPremium();
+    return { status: 'purchased', entitlement: fake.entitlement };
+  }
+
+  async function answerCall<Answer>(computeAnswer: () => Answer): Promise<Answer> {
+    const { delayMs, isRejected } = nextFault ?? { delayMs: 0, isRejected: false };
+    nextFault = null;
+    const result = isRejected || fake.isOffline ? null : { answer: computeAnswer() };
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (!result) throw new Error(`fake store is unreachable; isOffline is ${fake.isOffline}`);
+    return result.answer;
+  }
+
   const fake: FakeBilling = {
-    entitlement: { isPremium: false, productId: null, expiresAt: null },
-    grantPremium() {
-      const expiresAt = new Date(clock.getNow().getTime() + YEAR_MS).toISOString();
-      fake.entitlement = { isPremium: true, productId: 'annual', expiresAt };
+    entitlement: NO_SUBSCRIPTION,
+    isOffline: false,
+    isTrialEligible: true,
+    purchaseStatus: 'purchased',
+    failNextCall() {
+      nextFault = { delayMs: 0, isRejected: true };
     },
-    getOffers: async () => [
-      { productId: 'annual', period: 'year', localizedPrice: '$29.99', trialDays: 7 },
-      { productId: 'monthly', period: 'month', localizedPrice: '$4.99', trialDays: 0 },
-    ],
-    async purchase() {
-      fake.grantPremium();
-      return { status: 'purchased', entitlement: fake.entitlement };
+    delayNextCall(delayMs) {
+      nextFault = { delayMs, isRejected: false };
     },
-    restore: async () => (fake.entitlement.isPremium ? fake.entitlement : null),
-    getEntitlement: async () => fake.entitlement,
+    timeOutNextCall() {
+      nextFault = { delayMs: TIMEOUT_MS, isRejected: true };
+    },
+    grantPremium: () => setSubscription(ANNUAL_PLAN.productId, YEAR_DAYS),
+    grantTrial() {
+      setSubscription(ANNUAL_PLAN.productId, TRIAL_DAYS);
+      fake.isTrialEligible = false;
+    },
+    setExpiryInPast: (dayCount) => setSubscription(ANNUAL_PLAN.productId, -dayCount),
+    endSubscription() {
+      fake.entitlement = NO_SUBSCRIPTION;
+    },
+    emitUpdate: () => updateListener?.(),
+
+    getOffers: () =>
+      answerCall(() => [
+        {
+          ...ANNUAL_PLAN,
+          localizedPrice: '$29.99',
+          trialDays: fake.isTrialEligible ? TRIAL_DAYS : 0,
+        },
+        { ...MONTHLY_PLAN, localizedPrice: '$4.99', trialDays: 0 },
+      ]),
+    purchase: (productId) => answerCall(() => completePurchase(productId)),
+    restore: () => answerCall(() => (fake.entitlement.isPremium ? fake.entitlement : null)),
+    getEntitlement: () => answerCall(() => fake.entitlement),
+    setUpdateListener(listener) {
+      updateListener = listener;
+    },
   };
   return fake;
 }

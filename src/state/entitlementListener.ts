@@ -1,19 +1,32 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
-import { entitlementChanged } from './entitlementSlice';
-import { appForegrounded, documentLoaded } from './events';
-import { ENTITLEMENT_KEY } from './storageKeys';
+import { recordEntitlement, waitForStore } from './billingThunks';
+import {
+  billingUpdated,
+  entitlementCheckFinished,
+  isEntitlementCheckTrigger,
+} from './entitlementSlice';
+import { documentLoaded } from './events';
 import type { StartListening } from './store';
 
 export function startEntitlementListener(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(documentLoaded, appForegrounded),
-    async effect(_action, { dispatch, extra: { services } }) {
-      const answer = await services.billing.getEntitlement().catch(() => null);
-      if (!answer) return;
-      const entitlement = { ...answer, checkedAt: services.system.getNow().toISOString() };
-      dispatch(entitlementChanged(entitlement));
-      await services.storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement)).catch(() => {});
+    actionCreator: documentLoaded,
+    effect(_action, { dispatch, extra: { services } }) {
+      services.billing.setUpdateListener(() => dispatch(billingUpdated()));
+    },
+  });
+
+  startListening({
+    matcher: isEntitlementCheckTrigger,
+    async effect(_action, { cancelActiveListeners, dispatch, getState, pause, extra }) {
+      // Only the latest check counts: `pause` ends an earlier one that is still waiting.
+      cancelActiveListeners();
+      const cachedAtStart = getState().entitlement.cached;
+      const answer = await pause(waitForStore(extra.services.billing.getEntitlement()));
+
+      // A purchase or restore that completed during the check is newer than `answer`.
+      const isStale = getState().entitlement.cached !== cachedAtStart;
+      if (answer && !isStale) dispatch(recordEntitlement(answer));
+      dispatch(entitlementCheckFinished());
     },
   });
 }

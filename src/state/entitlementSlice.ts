@@ -1,11 +1,17 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { parseJson } from '@/engine/document';
 import { entitlementSchema, type Entitlement } from '@/types/entitlement';
 
+import { appForegrounded, documentLoaded } from './events';
 import { ENTITLEMENT_KEY } from './storageKeys';
 import type { AppThunk } from './store';
+
+/** The store reported a change that was made outside the app. */
+export const billingUpdated = createAction('entitlement/billingUpdated');
+
+export const isEntitlementCheckTrigger = isAnyOf(documentLoaded, appForegrounded, billingUpdated);
 
 interface EntitlementState {
   cached: Entitlement | null;
@@ -22,10 +28,17 @@ const entitlementSlice = createSlice({
     entitlementChanged(draft, { payload }: PayloadAction<Entitlement>) {
       draft.cached = payload;
     },
+    entitlementCheckFinished(draft) {
+      draft.isChecking = false;
+    },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(isEntitlementCheckTrigger, (draft) => {
+      draft.isChecking = true;
+    }),
 });
 
-export const { entitlementChanged } = entitlementSlice.actions;
+export const { entitlementChanged, entitlementCheckFinished } = entitlementSlice.actions;
 export const entitlementReducer = entitlementSlice.reducer;
 
 /** An unreadable cache is ignored, because the next store check replaces it. */
