@@ -1,0 +1,55 @@
+import { useRef, useState } from 'react';
+
+import { playSuccessHaptic } from '@/components/ui/haptics';
+import {
+  purchasePremium,
+  restorePremium,
+  type PurchaseOutcome,
+  type RestoreOutcome,
+} from '@/state/billingThunks';
+import { useAppDispatch } from '@/state/hooks';
+import type { AppThunk } from '@/state/store';
+
+export type BillingOutcome = PurchaseOutcome | RestoreOutcome;
+
+type RequestKind = 'purchase' | 'restore';
+
+export interface BillingRequest {
+  /** The request that is waiting for the store. */
+  activeKind: RequestKind | null;
+  /** The result of the last request; null while one is active. */
+  outcome: BillingOutcome | null;
+  startPurchase(productId: string): void;
+  startRestore(): void;
+}
+
+/** Runs one purchase or restore at a time. */
+export function useBillingRequest(): BillingRequest {
+  const dispatch = useAppDispatch();
+  // State alone would let a second tap through before the next render.
+  const isActive = useRef(false);
+  const [activeKind, setActiveKind] = useState<RequestKind | null>(null);
+  const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
+
+  async function runRequest(
+    kind: RequestKind,
+    thunk: AppThunk<Promise<BillingOutcome>>,
+  ): Promise<void> {
+    if (isActive.current) return;
+    isActive.current = true;
+    setActiveKind(kind);
+    setOutcome(null);
+    const result = await dispatch(thunk);
+    if (result === 'purchased' || result === 'restored') playSuccessHaptic();
+    isActive.current = false;
+    setActiveKind(null);
+    setOutcome(result);
+  }
+
+  return {
+    activeKind,
+    outcome,
+    startPurchase: (productId) => runRequest('purchase', purchasePremium(productId)),
+    startRestore: () => runRequest('restore', restorePremium()),
+  };
+}
