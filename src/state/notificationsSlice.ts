@@ -5,23 +5,27 @@ import type { NotificationPermission } from '@/services/notifications';
 import type { AppThunk } from './store';
 
 interface NotificationsState {
-  /** Null until the system has been asked. */
+  /** Null until it has been read from the system. */
   permission: NotificationPermission | null;
 }
 
 const initialState: NotificationsState = { permission: null };
 
+function setPermission(
+  draft: NotificationsState,
+  { payload }: PayloadAction<NotificationPermission>,
+): void {
+  draft.permission = payload;
+}
+
 const notificationsSlice = createSlice({
   name: 'notifications',
   initialState,
-  reducers: {
-    permissionRead(draft, { payload }: PayloadAction<NotificationPermission>) {
-      draft.permission = payload;
-    },
-  },
+  // Only `permissionRequested` starts a reschedule; a reschedule dispatches `permissionRead`.
+  reducers: { permissionRead: setPermission, permissionRequested: setPermission },
 });
 
-export const { permissionRead } = notificationsSlice.actions;
+export const { permissionRead, permissionRequested } = notificationsSlice.actions;
 export const notificationsReducer = notificationsSlice.reducer;
 
 export function requestNotificationPermission(): AppThunk<Promise<void>> {
@@ -29,6 +33,6 @@ export function requestNotificationPermission(): AppThunk<Promise<void>> {
     const permission = await services.notifications
       .requestPermission()
       .catch(() => 'undetermined' as const);
-    dispatch(permissionRead(permission));
+    dispatch(permissionRequested(permission));
   };
 }
