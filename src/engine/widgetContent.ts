@@ -60,18 +60,19 @@ function buildDateRing(wearOffDate: CalendarDate, locale: string): Ring {
 
 /** What the widget shows on `date`, provided that premium is still active then. */
 export function buildWidgetContent(
-  { upcoming, locale }: ActiveWidgetSnapshot,
+  { upcoming, writtenOn, locale }: ActiveWidgetSnapshot,
   date: CalendarDate,
   precision: WidgetPrecision,
 ): WidgetContent {
   const [next, ...later] = upcoming.filter(({ wearOffDate }) => wearOffDate >= date);
   if (!next) return NOTHING_UPCOMING_CONTENT;
 
+  const elapsedDays = countDaysBetween(writtenOn, date);
   const formatWearOffDate = ({ wearOffDate }: WidgetCountdown): string =>
     formatShortDate(wearOffDate, locale, date);
   const formatTimeLeft = (countdown: WidgetCountdown): string =>
     precision === 'dayCount'
-      ? formatCount(countDaysBetween(date, countdown.wearOffDate), 'day')
+      ? formatCount(countdown.daysLeft - elapsedDays, 'day')
       : formatWearOffDate(countdown);
 
   const isToday = precision === 'dayCount' && next.wearOffDate === date;
@@ -82,7 +83,7 @@ export function buildWidgetContent(
     caption: `Wears off ${isToday ? 'today' : formatWearOffDate(next)}`,
     summary: `${isToday ? 'Today' : formatTimeLeft(next)} · ${title}`,
     ...(precision === 'dayCount'
-      ? buildDayCountRing(countDaysBetween(date, next.wearOffDate), next.durationDays)
+      ? buildDayCountRing(next.daysLeft - elapsedDays, next.durationDays)
       : buildDateRing(next.wearOffDate, locale)),
     laterRows: later.slice(0, MAX_LATER_ROW_COUNT).map((countdown) => ({
       label: countdown.zoneLabel ?? 'Another zone',
