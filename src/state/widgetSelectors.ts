@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { buildWidgetContent } from '@/engine/widgetContent';
 import { buildWidgetSnapshot } from '@/engine/widgetSnapshot';
 import type { WidgetSnapshotData } from '@/types/widget';
 
@@ -28,3 +29,8 @@ const selectActiveSnapshot = createSelector(
 
 export const selectWidgetSnapshot = (state: RootState): WidgetSnapshotData =>
   selectAccess(state).canUseWidgets ? selectActiveSnapshot(state) : LOCKED_SNAPSHOT;
+
+/** What the widget shows today with premium. Home shows the same countdown to free users. */
+export const selectWidgetPreview = createSelector([selectActiveSnapshot], (snapshot) =>
+  buildWidgetContent(snapshot, snapshot.writtenOn, 'dayCount'),
+);

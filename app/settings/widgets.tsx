@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { WidgetInstructions } from '@/components/widgets/WidgetInstructions';
+import { WidgetPreview } from '@/components/widgets/WidgetPreview';
+import { useAppSelector } from '@/state/hooks';
+import { selectAccess, selectSettings } from '@/state/selectors';
+import { selectWidgetPreview } from '@/state/widgetSelectors';
+
+function PremiumOffer(): ReactElement {
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      title="Your countdown, at a glance"
+      message="With Premium, this widget shows what fades next without opening the app."
+    >
+      <Button label="Unlock with Premium" onPress={() => router.push('/paywall')} />
+    </EmptyState>
+  );
+}
+
+function PrivacyNote(): ReactElement {
+  const { appLockEnabled } = useAppSelector(selectSettings);
+  if (appLockEnabled) {
+    return <Banner icon="eye-off-outline" message="Zone names are hidden while app lock is on." />;
+  }
+  return (
+    <Banner
+      icon="eye-outline"
+      message="Anyone who sees your screen can read the zone names. App lock hides them."
+      action={{ label: 'Set up app lock', onPress: () => router.push('/settings/app-lock') }}
+    />
+  );
+}
+
+export default function WidgetsScreen(): ReactElement {
+  const { canUseWidgets } = useAppSelector(selectAccess);
+  const content = useAppSelector(selectWidgetPreview);
+  return (
+    <Screen header={<StackHeader title="Widgets" />}>
+      <WidgetPreview content={content} hasLaterRows={Platform.OS !== 'android'} />
+      {canUseWidgets ? (
+        <>
+          <PrivacyNote />
+          <WidgetInstructions />
+        </>
+      ) : (
+        <PremiumOffer />
+      )}
+    </Screen>
+  );
+}
