@@ -32,6 +32,6 @@ export interface FileStore {
   openFile(uri: string): Promise<FileReader>;
   /** Succeeds when the file does not exist. */
   deleteCacheFile(uri: string): Promise<void>;
-  /** Deletes exports and picker output. */
+  /** Deletes exports, picker output and whatever else libraries have cached. */
   clearCache(): Promise<void>;
 }
