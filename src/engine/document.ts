@@ -6,6 +6,7 @@ import { MAX_DOCUMENT_BYTES } from '@/types/limits';
 import { buildProductIndex } from './products';
 
 const DEFAULT_REMINDER_LEAD_DAYS = 14;
+const RESERVED_SETTINGS_BYTES = 500;
 export const FALLBACK_CURRENCY = 'USD';
 
 export type DocumentFault = 'invalid' | 'newerSchema' | 'brokenReferences';
@@ -78,8 +79,21 @@ export function parseDocument(json: string): ParseDocumentResult {
   return { ok: true, document: result.output };
 }
 
-export function exceedsSizeLimit(json: string): boolean {
-  return new TextEncoder().encode(json).length > MAX_DOCUMENT_BYTES;
+/**
+ * Returns null when `document` is too large to store. Settings count as a fixed size, so that a
+ * full log can still change them, be backed up and be restored.
+ */
+export function serializeDocument(document: LogDocument): string | null {
+  const json = JSON.stringify(document);
+  const recordBytes =
+    new TextEncoder().encode(json).length - JSON.stringify(document.settings).length;
+  return recordBytes + RESERVED_SETTINGS_BYTES > MAX_DOCUMENT_BYTES ? null : json;
+}
+
+/** False when `document` holds nothing but settings. */
+export function hasRecords(document: LogDocument): boolean {
+  const { providers, customProducts, treatments, durationOverrides } = document;
+  return [providers, customProducts, treatments, durationOverrides].some((rows) => rows.length > 0);
 }
 
 /** The private-directory paths of every photo and receipt image that `document` refers to. */

@@ -1,5 +1,6 @@
-import { exceedsSizeLimit, listImagePaths } from '@/engine/document';
+import { listImagePaths, serializeDocument } from '@/engine/document';
 import type { FileStore } from '@/services/fileStore';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { LogDocument } from '@/types/document';
 
 import { refreshClock } from './clockSlice';
@@ -33,21 +34,24 @@ async function deleteUnreferencedImages(
   await Promise.allSettled(paths.map((path) => files.deletePrivateFile(path)));
 }
 
+async function writeDocument(
+  storage: KeyValueStorage,
+  document: LogDocument,
+): Promise<CommitResult> {
+  const json = serializeDocument(document);
+  if (json === null) return { ok: false, failure: 'documentTooLarge' };
+  return storage.setItem(DOCUMENT_KEY, json).then(
+    () => ({ ok: true }),
+    () => ({ ok: false, failure: 'writeFailed' }),
+  );
+}
+
 /**
- * The only way to change the document. The store is updated after the write succeeds, and image
+ * The only way to change a loaded document. The store is updated after the write succeeds, and image
  * files that the surviving document does not refer to are deleted. Never rejects.
  */
 export function commitChange(prepareChange: PrepareChange): CommitThunk {
   return (dispatch, getState, { services: { storage, files }, enqueueWrite }) => {
-    async function writeDocument(nextDocument: LogDocument): Promise<CommitResult> {
-      const json = JSON.stringify(nextDocument);
-      if (exceedsSizeLimit(json)) return { ok: false, failure: 'documentTooLarge' };
-      return storage.setItem(DOCUMENT_KEY, json).then(
-        () => ({ ok: true }),
-        () => ({ ok: false, failure: 'writeFailed' }),
-      );
-    }
-
     async function applyChange(): Promise<CommitResult> {
       if (getState().load.status !== 'ready') return { ok: false, failure: 'writeFailed' };
       dispatch(refreshClock());
@@ -56,7 +60,7 @@ export function commitChange(prepareChange: PrepareChange): CommitThunk {
 
       const previousDocument = getState().document;
       const nextDocument = reduceDocument(previousDocument, action);
-      const result = await writeDocument(nextDocument);
+      const result = await writeDocument(storage, nextDocument);
       if (result.ok) {
         dispatch(documentCommitted(nextDocument));
         await deleteUnreferencedImages(files, previousDocument, nextDocument);
@@ -68,4 +72,15 @@ export function commitChange(prepareChange: PrepareChange): CommitThunk {
 
     return enqueueWrite(applyChange).catch(() => ({ ok: false, failure: 'writeFailed' }));
   };
+}
+
+/** Overwrites a stored document that failed to load; `launchApp` then loads it. Never rejects. */
+export function replaceUnreadableDocument(
+  prepareDocument: () => Promise<LogDocument>,
+): CommitThunk {
+  return (_dispatch, getState, { services: { storage }, enqueueWrite }) =>
+    enqueueWrite(async (): Promise<CommitResult> => {
+      if (getState().load.status !== 'failed') return { ok: false, failure: 'invalidInput' };
+      return writeDocument(storage, await prepareDocument());
+    }).catch(() => ({ ok: false, failure: 'writeFailed' }));
 }

@@ -11,14 +11,15 @@ import type { AppThunk } from './store';
 
 type ReadResult = { ok: true; document: LogDocument } | { ok: false; fault: LoadFault };
 
-async function readDocument({ storage, system }: Services): Promise<ReadResult> {
-  let json: string | null;
+async function readDocument({ files, storage, system }: Services): Promise<ReadResult> {
   try {
-    json = await storage.getItem(DOCUMENT_KEY);
+    const json = await storage.getItem(DOCUMENT_KEY);
+    if (json !== null) return parseDocument(json);
+    // AsyncStorage resets itself after some failures, which would look like a fresh install.
+    if ((await files.listPrivateFiles()).length > 0) return { ok: false, fault: 'missing' };
   } catch {
     return { ok: false, fault: 'unreadable' };
   }
-  if (json !== null) return parseDocument(json);
   const currency = system.getLocale().currencyCode ?? FALLBACK_CURRENCY;
   return { ok: true, document: createEmptyDocument(currency) };
 }

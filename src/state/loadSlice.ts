@@ -4,7 +4,8 @@ import type { DocumentFault } from '@/engine/document';
 
 import { documentLoaded } from './events';
 
-export type LoadFault = DocumentFault | 'unreadable';
+/** `missing`: storage holds no document, but the private directory shows that there was one. */
+export type LoadFault = DocumentFault | 'unreadable' | 'missing';
 
 export type LoadState = { status: 'loading' | 'ready' } | { status: 'failed'; fault: LoadFault };
 

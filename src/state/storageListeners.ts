@@ -1,19 +1,30 @@
-import { listImagePaths } from '@/engine/document';
+import { isAnyOf } from '@reduxjs/toolkit';
 
-import { documentLoaded } from './events';
+import { documentCommitted, documentLoaded } from './events';
+import { runHousekeeping } from './housekeeping';
+import { updateRecoveryCopy } from './recoveryCopy';
 import type { StartListening } from './store';
+
+/** Longer than the screen transition that follows a launch or a Save. */
+const RECOVERY_COPY_DELAY_MS = 500;
 
 export function startStorageListeners(startListening: StartListening): void {
   startListening({
     actionCreator: documentLoaded,
-    async effect(_action, { getState, extra: { services, enqueueWrite } }) {
-      await enqueueWrite(async () => {
-        const keptPaths = new Set(listImagePaths(getState().document));
-        const paths = await services.files.listPrivateFiles();
-        for (const path of paths.filter((candidate) => !keptPaths.has(candidate))) {
-          await services.files.deletePrivateFile(path);
-        }
-      });
+    async effect(_action, { dispatch }) {
+      await dispatch(runHousekeeping());
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(documentLoaded, documentCommitted),
+    async effect(_action, { cancelActiveListeners, delay, getState, extra }) {
+      cancelActiveListeners();
+      await delay(RECOVERY_COPY_DELAY_MS);
+      // After a failure the previous copy remains, and the next change or launch retries.
+      await extra
+        .enqueueWrite(() => updateRecoveryCopy(extra.services.files, getState().document))
+        .catch(() => undefined);
     },
   });
 }
