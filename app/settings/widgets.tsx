@@ -13,18 +13,6 @@ import { useAppSelector } from '@/state/hooks';
 import { selectAccess, selectSettings } from '@/state/selectors';
 import { selectWidgetPreview } from '@/state/widgetSelectors';
 
-function PremiumOffer(): ReactElement {
-  return (
-    <EmptyState
-      icon="lock-closed-outline"
-      title="Your countdown, at a glance"
-      message="With Premium, this widget shows what fades next without opening the app."
-    >
-      <Button label="Unlock with Premium" onPress={() => router.push('/paywall')} />
-    </EmptyState>
-  );
-}
-
 function PrivacyNote(): ReactElement {
   const { appLockEnabled } = useAppSelector(selectSettings);
   if (appLockEnabled) {
@@ -43,7 +31,14 @@ export default function WidgetsScreen(): ReactElement {
   const { canUseWidgets } = useAppSelector(selectAccess);
   const content = useAppSelector(selectWidgetPreview);
   return (
-    <Screen header={<StackHeader title="Widgets" />}>
+    <Screen
+      header={<StackHeader title="Widgets" />}
+      footer={
+        !canUseWidgets && (
+          <Button label="Unlock with Premium" onPress={() => router.push('/paywall')} />
+        )
+      }
+    >
       <WidgetPreview content={content} hasLaterRows={Platform.OS !== 'android'} />
       {canUseWidgets ? (
         <>
@@ -51,7 +46,11 @@ export default function WidgetsScreen(): ReactElement {
           <WidgetInstructions />
         </>
       ) : (
-        <PremiumOffer />
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Your countdown, at a glance"
+          message="With Premium, this widget shows what fades next without opening the app."
+        />
       )}
     </Screen>
   );
