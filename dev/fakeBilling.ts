@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { ANNUAL_PLAN, MONTHLY_PLAN } from '@/data/subscriptions';
+import { ANNUAL_PLAN, ANNUAL_TRIAL_DAYS, MONTHLY_PLAN } from '@/data/subscriptions';
 import {
   NO_SUBSCRIPTION,
   type Billing,
@@ -9,7 +9,6 @@ import {
 } from '@/services/billing';
 import type { System } from '@/services/system';
 
-const TRIAL_DAYS = 7;
 const MONTH_DAYS = 30;
 const YEAR_DAYS = 365;
 /** Longer than the app's own timeout. */
@@ -84,7 +83,7 @@ export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
     },
     grantPremium: () => setSubscription(ANNUAL_PLAN.productId, YEAR_DAYS),
     grantTrial() {
-      setSubscription(ANNUAL_PLAN.productId, TRIAL_DAYS);
+      setSubscription(ANNUAL_PLAN.productId, ANNUAL_TRIAL_DAYS);
       fake.isTrialEligible = false;
     },
     setExpiryInPast: (dayCount) => setSubscription(ANNUAL_PLAN.productId, -dayCount),
@@ -98,7 +97,7 @@ export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
         {
           ...ANNUAL_PLAN,
           localizedPrice: '$29.99',
-          trialDays: fake.isTrialEligible ? TRIAL_DAYS : 0,
+          trialDays: fake.isTrialEligible ? ANNUAL_TRIAL_DAYS : 0,
         },
         { ...MONTHLY_PLAN, localizedPrice: '$4.99', trialDays: 0 },
       ]),

@@ -1,9 +1,7 @@
-export type BillingPeriod = 'month' | 'year';
-
 export interface SubscriptionPlan {
   /** The same identifier in App Store Connect and the Play Console. */
   productId: string;
-  period: BillingPeriod;
+  period: 'month' | 'year';
   name: string;
 }
 
@@ -19,8 +17,13 @@ export const MONTHLY_PLAN: SubscriptionPlan = {
   name: 'Monthly',
 };
 
+/** The trial that is configured in both stores. The Paywall shows the store's own answer. */
+export const ANNUAL_TRIAL_DAYS = 7;
+
 /** In the Paywall's order. */
 export const SUBSCRIPTION_PLANS = [ANNUAL_PLAN, MONTHLY_PLAN];
+
+export const SUBSCRIPTION_PRODUCT_IDS = SUBSCRIPTION_PLANS.map((plan) => plan.productId);
 
 export function findPlan(productId: string | null): SubscriptionPlan | undefined {
   return SUBSCRIPTION_PLANS.find((plan) => plan.productId === productId);
