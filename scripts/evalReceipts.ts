@@ -2,7 +2,32 @@ import { parseArgs } from 'node:util';
 
 import { groupBy } from '@/engine/collections';
 
-import { readJsonLines, scoreReceipts, type LabelledReceipt } from './receipts/scoreReceipts';
+import {
+  readJsonLines,
+  scoreReceipt,
+  type LabelledReceipt,
+  type Outcome,
+} from './receipts/scoreReceipts';
+import { scoreRows, type LabelledBoxes } from './receipts/scoreRows';
+
+function printAccuracy(outcomes: readonly Outcome[]): void {
+  for (const [field, fieldOutcomes] of groupBy(outcomes, (outcome) => outcome.field)) {
+    const correctCount = fieldOutcomes.filter((outcome) => outcome.isCorrect).length;
+    const percentage = ((100 * correctCount) / fieldOutcomes.length).toFixed(1);
+    console.log(
+      `  ${field.padEnd(22)}${percentage.padStart(5)}%  ${correctCount}/${fieldOutcomes.length}`,
+    );
+  }
+}
+
+function printErrors(outcomes: readonly Outcome[]): void {
+  for (const { receiptId, field, isCorrect, expected, actual } of outcomes) {
+    if (isCorrect) continue;
+    console.log(
+      `${receiptId} ${field}: expected ${JSON.stringify(expected)}, received ${JSON.stringify(actual)}`,
+    );
+  }
+}
 
 const { values, positionals: paths } = parseArgs({
   options: { errors: { type: 'boolean' } },
@@ -15,25 +40,11 @@ if (paths.length === 0) {
 }
 
 for (const path of paths) {
-  const receipts = readJsonLines<LabelledReceipt>(path);
-  const outcomes = scoreReceipts(receipts);
-  console.log(`${path}: ${receipts.length} receipts`);
-
-  for (const [field, fieldOutcomes] of groupBy(outcomes, (outcome) => outcome.field)) {
-    const correctCount = fieldOutcomes.filter((outcome) => outcome.isCorrect).length;
-    const percentage = ((100 * correctCount) / fieldOutcomes.length).toFixed(1);
-    console.log(
-      `  ${field.padEnd(22)}${percentage.padStart(5)}%  ${correctCount}/${fieldOutcomes.length}`,
-    );
-  }
-
-  if (values.errors) {
-    for (const { receiptId, field, expected, actual } of outcomes.filter(
-      (outcome) => !outcome.isCorrect,
-    )) {
-      console.log(
-        `${receiptId} ${field}: expected ${JSON.stringify(expected)}, received ${JSON.stringify(actual)}`,
-      );
-    }
-  }
+  const records = readJsonLines<LabelledReceipt | LabelledBoxes>(path);
+  const outcomes = records.flatMap((record) =>
+    'locale' in record ? scoreReceipt(record) : scoreRows(record),
+  );
+  console.log(`${path}: ${records.length} receipts`);
+  printAccuracy(outcomes);
+  if (values.errors) printErrors(outcomes);
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { BUILT_IN_PRODUCTS } from '@/data/products';
 import { normalizeName } from '@/engine/names';
+import { joinBoxes, type TextBox } from '@/engine/receipt/joinBoxes';
 import { parseReceipt } from '@/engine/receipt/parseReceipt';
 import type { ParsedReceipt, ReceiptItem } from '@/types/receipt';
 
@@ -11,7 +12,9 @@ export interface LabelledReceipt {
   id: string;
   locale: string;
   today: string;
-  lines: string[];
+  /** A receipt has either printed rows or OCR boxes. */
+  lines?: string[];
+  boxes?: TextBox[];
   /** A field without a label is not scored. */
   expected: {
     date: string | null;
@@ -108,11 +111,8 @@ function compareReceipt(
   ];
 }
 
-export function scoreReceipts(receipts: readonly LabelledReceipt[]): Outcome[] {
-  return receipts.flatMap(({ id, lines, locale, today, expected }) =>
-    compareReceipt(expected, parseReceipt(lines, { locale, today })).map((comparison) => ({
-      receiptId: id,
-      ...comparison,
-    })),
-  );
+export function scoreReceipt(receipt: LabelledReceipt): Outcome[] {
+  const { id, lines, boxes = [], locale, today, expected } = receipt;
+  const actual = parseReceipt(lines ?? joinBoxes(boxes), { locale, today });
+  return compareReceipt(expected, actual).map((comparison) => ({ receiptId: id, ...comparison }));
 }
