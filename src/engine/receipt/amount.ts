@@ -51,6 +51,7 @@ function findPrintedDose(rows: readonly Row[], unitType: UnitType): number | und
   return sumBy(areaRows.flatMap(listDoses), (dose) => dose);
 }
 
+/** A large quantity is the dose itself; a small one multiplies the dose in the description. */
 function findNeurotoxinDose(rows: readonly Row[], quantity: Quantity | null): Dose | null {
   const count = quantity?.value ?? 1;
   const printedDose = findPrintedDose(rows, 'units');

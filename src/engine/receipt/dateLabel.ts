@@ -30,6 +30,8 @@ function readLabelBefore(row: Row, dateIndex: number): DateLabel | null {
   const tokens = row.tokens
     .filter((token) => token.start >= start && token.start < end)
     .slice(-MAX_LABEL_TOKEN_COUNT);
+  // The end of a range has the label of its start.
+  if (tokens.length === 0 && dateIndex > 0) return readLabelBefore(row, dateIndex - 1);
   // A label before a number belongs to that number, except in "Next visit 3:30 PM 20 Nov".
   const nearLabel = pickLabel(listLabels(tokens.slice(tokens.findLastIndex(isNumber) + 1)));
   return nearLabel ?? (listLabels(tokens).includes('upcoming') ? 'upcoming' : null);
@@ -41,9 +43,10 @@ function readLabelAbove(row: Row, dateIndex: number, heading: Row | undefined): 
   const labels = listLabels(heading.tokens);
   if (row.dates.length > 1)
     return (labels.length === row.dates.length && labels[dateIndex]) || null;
-  if (heading.tokens.length <= MAX_HEADING_TOKEN_COUNT) return pickLabel(labels);
-  // A long row is a sentence, in which "review" or "next" says nothing about the date below.
-  return labels.includes('treatment') && !labels.includes('upcoming') ? 'treatment' : null;
+  if (isUpcomingHeading(heading)) return 'upcoming';
+  // Otherwise the row above is a label only if it is short and the date starts its own row.
+  const isLabel = heading.tokens.length <= MAX_HEADING_TOKEN_COUNT && row.dates[0]?.start === 0;
+  return isLabel ? pickLabel(labels) : null;
 }
 
 export function isUpcomingHeading(row: Row | undefined): boolean {

@@ -33,10 +33,21 @@ function getSpan(match: RegExpExecArray): { start: number; end: number } {
   return { start: match.index, end: match.index + match[0].length };
 }
 
+/** OCR reads a slashed zero as 6, 8 or 9, none of which can start a 2-digit day or month. */
+function repairLeadingZero(dayOrMonth: string, year: string): string {
+  return year.length === 4 ? dayOrMonth.replace(/^[689](?=\d)/, '0') : dayOrMonth;
+}
+
 function findNumericDates(text: string): DateMention[] {
   const yearLastDates = [...text.matchAll(NUMERIC_DATE)].map((match) => {
     const [, day = '', , month = '', year = ''] = match;
-    return { year, month, day, isOrderUnknown: true, ...getSpan(match) };
+    return {
+      year,
+      month: repairLeadingZero(month, year),
+      day: repairLeadingZero(day, year),
+      isOrderUnknown: true,
+      ...getSpan(match),
+    };
   });
   const yearFirstDates = [...text.matchAll(YEAR_FIRST_DATE), ...text.matchAll(COMPACT_DATE)].map(
     (match) => {

@@ -47,6 +47,7 @@ function isMultiple(rowsAbove: readonly Row[], row: Row): boolean {
     .some(({ value }) => value > 1 && value * unitCents === row.prices.at(-1)?.cents);
 }
 
+/** True unless `row` starts another item, by naming another product or bringing its own price. */
 function continuesBlock({ rows }: ItemBlock, row: Row, nextRow: Row | undefined): boolean {
   if (rows.length >= MAX_BLOCK_ROW_COUNT) return false;
   const isBlockCharged = rows.some(hasCharge);

@@ -12,6 +12,8 @@ import { findQuantity } from './quantity';
 import { hasCharge, type Row } from './rows';
 import { findZoneIds } from './zones';
 
+const MAX_PRICE_TO_TOTAL_RATIO = 20;
+
 /** A wrapped name continues on the next row, after the first row's quantity and prices. */
 function findBlockProduct(rows: readonly Row[]): Product | null {
   const wrappedProducts = rows.flatMap((row, index) => {
@@ -90,6 +92,12 @@ function priceSoleItem(items: ReceiptItem[], rows: readonly Row[]): ReceiptItem[
   return [{ ...item, priceCents: sum?.cents ?? null }];
 }
 
+/** A lost decimal separator makes a price 100 times too large. */
+function removeMisreadPrice(item: ReceiptItem, totalCents: number | null): ReceiptItem {
+  const isMisread = !!totalCents && (item.priceCents ?? 0) > totalCents * MAX_PRICE_TO_TOTAL_RATIO;
+  return isMisread ? { ...item, priceCents: null } : item;
+}
+
 /** One item per injectable line, in printed order. */
 export function findItems(
   printedRows: readonly Row[],
@@ -103,5 +111,5 @@ export function findItems(
     );
     return readItem({ ...block, rows: blockRows }, rows, format.currency) ?? [];
   });
-  return priceSoleItem(mergeNotes(items), rows);
+  return priceSoleItem(mergeNotes(items), rows).map((item) => removeMisreadPrice(item, totalCents));
 }

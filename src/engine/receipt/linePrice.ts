@@ -21,10 +21,22 @@ function findPrintedCents({ rows, columnTitles }: ItemBlock): number | null {
   return charges.at(-1) ?? null;
 }
 
-function computeCents({ rows }: ItemBlock, pricedCount: number | null): number | null {
+/** For a line without a printed total. */
+function computeCents(
+  { rows }: ItemBlock,
+  pricedCount: number | null,
+  receiptRows: readonly Row[],
+): number | null {
   if (listPriceNotes(rows).includes('free')) return 0;
   const rate = rows.flatMap((row) => row.prices).find((price) => price.isRate);
-  return rate && pricedCount ? Math.round(rate.cents * pricedCount) : null;
+  if (!rate || !pricedCount) return null;
+
+  // "20 units @ $240" gives the line total, since no sum on the receipt could contain 20 times that.
+  const cents = Math.round(rate.cents * pricedCount);
+  const sums = receiptRows.flatMap((row) => row.summaryEntries);
+  const isLineTotal =
+    !rate.isPerUnit && sums.length > 0 && sums.every((sum) => sum.cents * 2 < cents);
+  return isLineTotal ? rate.cents : cents;
 }
 
 function isPercentageOf(row: Row, discountCents: number, lineCents: number): boolean {
@@ -58,6 +70,6 @@ export function findLinePrice(
   pricedCount: number | null,
   receiptRows: readonly Row[],
 ): number | null {
-  const cents = findPrintedCents(block) ?? computeCents(block, pricedCount);
+  const cents = findPrintedCents(block) ?? computeCents(block, pricedCount, receiptRows);
   return cents === null ? null : cents - findDiscountCents(block, cents, receiptRows);
 }

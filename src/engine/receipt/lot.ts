@@ -1,12 +1,12 @@
-export interface LotMention {
+interface LotMention {
   lotNumber: string;
   /** Offsets of the label and the number together. */
   start: number;
   end: number;
 }
 
-const LABEL = String.raw`[l1I][o0]te?|batch|ch\.? ?-?b|chargen?`;
-const NUMBER_WORD = String.raw`number|nummer|num|n[or°º]`;
+const LABEL = String.raw`[l1I][o0]te?|batch|b\/?n|ch\.? ?-?b|chargen?`;
+const NUMBER_WORD = String.raw`number|nummer|num|n[or°º]?(?![a-z\d])|n[or]`;
 const SEPARATOR = String.raw`[ .:#-]{0,4}`;
 // The code contains a digit and is not the integer part of a price, as in "Charge 240.00".
 const CODE = String.raw`(?=[A-Z-]{0,8}\d)[A-Z\d][A-Z\d/-]{1,38}[A-Z\d](?![A-Z\d]|[.,]\d)`;

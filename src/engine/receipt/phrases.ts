@@ -8,10 +8,10 @@ export interface PhraseMatch<Value> {
 }
 
 /** Returns the longest phrase at each position, left to right and without overlaps. */
-export type PhraseFinder<Value> = (tokens: readonly Token[]) => PhraseMatch<Value>[];
+type PhraseFinder<Value> = (tokens: readonly Token[]) => PhraseMatch<Value>[];
 
 /** Comma-separated phrases by the tag that they carry. A phrase has one tag in a vocabulary. */
-export type Vocabulary<Tag extends string> = Readonly<Record<Tag, string>>;
+type Vocabulary<Tag extends string> = Readonly<Record<Tag, string>>;
 
 interface TrieNode<Value> {
   value?: Value;

@@ -15,15 +15,10 @@ function isThousandsGroup(row: Row, price: Price, columnTitles: readonly ColumnT
   const isFirstCount = !row.counts.some(({ tokenIndex }) => tokenIndex < groupIndex);
   const isFollowedByTotal = price !== row.prices.at(-1);
   const isQuantity = isFirstCount && (columnTitles.includes('quantity') || isFollowedByTotal);
-  const multipliesIntoTotal = row.prices.some(
-    (other) =>
-      other !== price &&
-      other.groupedCents === null &&
-      other.cents === Number(row.tokens[groupIndex]?.text) * price.cents,
-  );
-  return !isQuantity && !multipliesIntoTotal && !coversIndex(row.products, groupIndex);
+  return !isQuantity && !coversIndex(row.products, groupIndex);
 }
 
+/** Reads "1 150,00" as one price where the total allows it. */
 export function joinThousandsGroups(
   row: Row,
   columnTitles: readonly ColumnTitle[],

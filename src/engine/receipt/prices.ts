@@ -107,7 +107,9 @@ export function findPrices(row: TextRow, format: MoneyFormat): Price[] {
       cents,
       groupedCents: readGroupedCents(row, tokenIndex, format),
       tokenIndex,
-      isNegative: isNegativeAmount(text.slice(0, start), text.slice(start, end), text.slice(end)),
+      isNegative:
+        measureAfter === 'off' ||
+        isNegativeAmount(text.slice(0, start), text.slice(start, end), text.slice(end)),
       isRate:
         isPerUnit || MEASURES_BEFORE_RATES.includes(measureBefore) || measureAfter === 'times',
       isPerUnit,

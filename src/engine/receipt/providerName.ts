@@ -21,7 +21,7 @@ export function listProviderTerms(text: string): ProviderTerm[] {
 export function isGenericName(name: string): boolean {
   const tokens = tokenize(name);
   const terms = findProviderTerms(tokens);
-  return tokens.every((token, index) => token.kind !== 'word' || coversIndex(terms, index));
+  return tokens.every((token, index) => token.kind === 'symbol' || coversIndex(terms, index));
 }
 
 export function isBusinessName(name: string): boolean {
@@ -53,7 +53,7 @@ function formatName(printedName: string): string {
 /** A sentence has several long lower-case words; an address or a code has numbers. */
 function isPlausibleName(name: string): boolean {
   const words = name.split(' ');
-  const numberCount = tokenize(name).filter(({ kind }) => kind === 'number').length;
+  const numberCount = words.filter((word) => /^\W?\d|\d\d/.test(word)).length;
   const isSentence = /^[A-Z]/.test(name) && words.filter((word) => /^[a-z]/.test(word)).length > 2;
   return (
     /[A-Za-zÀ-ž]{3}/.test(name) &&

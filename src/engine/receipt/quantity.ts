@@ -55,12 +55,14 @@ function findBareQuantity(row: Row, { columnTitles }: ItemBlock): Count | undefi
   return countAfterName ?? counts.find(({ tokenIndex }) => canLead && tokenIndex === 0);
 }
 
-/** A printed unit price and line total imply the quantity between them. */
-function deriveQuantity(prices: readonly Price[]): Quantity | null {
-  const rate = prices.find((price) => price.isPerUnit);
+/** A unit price and a line total imply the quantity, which OCR drops when it is a lone digit. */
+function deriveQuantity(prices: readonly Price[], { columnTitles }: ItemBlock): Quantity | null {
+  const rate = columnTitles.includes('quantity')
+    ? prices[0]
+    : prices.find((price) => price.isPerUnit);
   const charge = prices.findLast((price) => !price.isRate);
-  const value = rate && charge ? charge.cents / rate.cents : 0;
-  return Number.isInteger(value) && value > 1 ? { kind: 'quantity', value } : null;
+  const value = rate && charge && rate !== charge ? charge.cents / rate.cents : 0;
+  return Number.isInteger(value) && value > 0 ? { kind: 'quantity', value } : null;
 }
 
 export function findQuantity(block: ItemBlock, currency: string): Quantity | null {
@@ -71,6 +73,6 @@ export function findQuantity(block: ItemBlock, currency: string): Quantity | nul
     findPriceLikeQuantity(block, currency) ??
     counts.find((count) => count.kind === 'quantity') ??
     block.rows.map((row) => findBareQuantity(row, block)).find(Boolean) ??
-    (counts.length === 0 ? deriveQuantity(prices) : null)
+    (counts.length === 0 ? deriveQuantity(prices, block) : null)
   );
 }

@@ -49,9 +49,14 @@ export function classifyLabel(tokens: readonly Token[]): SummaryKind | null {
 
   // A qualifier turns "Total GST" into "Total incl. GST" or "Total excl. GST".
   const firstKind = terms.find((term) => term !== 'including' && term !== 'excluding');
-  if (firstKind !== 'total' && firstKind !== 'due') return kind;
+  const isSum =
+    firstKind === 'total' ||
+    firstKind === 'due' ||
+    (firstKind === 'amount' && !terms.includes('payment'));
+  if (!isSum) return kind;
   if (terms.includes('excluding')) return kind === 'tip' ? 'total' : 'subtotal';
-  return terms.includes('including') ? firstKind : kind;
+  if (!terms.includes('including')) return kind;
+  return firstKind === 'due' ? 'due' : 'total';
 }
 
 /** A total may be a bare integer, as in "Total 408". */

@@ -14,6 +14,17 @@ export interface TextRow {
 /** Longer than any printed row. It bounds the work per row, which keeps parse time linear. */
 const MAX_ROW_LENGTH = 240;
 
+const LETTER_SPACED_WORD = /\b[A-Z](?: [A-Z]\b){3,30}/g;
+
+/** OCR adds a space beside a narrow separator, or reads the separator as a space. */
+function repairPriceSpacing(text: string): string {
+  return text
+    .replace(/(?<![\d.,])(\d{1,3}) ?, (?=\d{3}[. ]{1,2}\d\d(?!\d))/g, '$1,')
+    .replace(/(\d) ?([.,]) ?(?=\d\d(?: ?[€$](?!\d)|$))/g, '$1$2')
+    .replace(/([$£][\d,]{1,9}) ?\. ?(?=\d\d(?!\d))/g, '$1.')
+    .replace(/([$£][\d,]{1,9}) (?=\d\d$)/, '$1.');
+}
+
 function cleanLine(line: string): string {
   const text = line
     .replace(/[®™©]/g, ' ')
@@ -22,11 +33,9 @@ function cleanLine(line: string): string {
     .replace(/⁄/g, '/')
     .replace(/[‘’`]/g, "'")
     .replace(/[–—−]/g, '-')
-    .replace(/\.{3,}|_+/g, ' ');
-  // OCR can put a space beside the decimal separator of the price that ends a row.
-  return cleanName(text)
-    .slice(0, MAX_ROW_LENGTH)
-    .replace(/(\d)(?: ([.,]) ?|([.,]) )(\d\d(?: ?[€$])?)$/, '$1$2$3$4');
+    .replace(/\.{3,}|_+/g, ' ')
+    .replace(LETTER_SPACED_WORD, (word) => word.replace(/ /g, ''));
+  return repairPriceSpacing(cleanName(text).slice(0, MAX_ROW_LENGTH));
 }
 
 function readTextRow(text: string): TextRow {

@@ -29,6 +29,10 @@ const LETTERS_BY_GLYPH: Readonly<Record<string, string>> = {
 
 /** A run of digits, separators and digit-like letters that is not the middle of a word. */
 const NUMBER_LIKE = /(?<![A-Za-zÀ-ž\d])[\dOoIl][\dOoIlSB.,/]*(?![A-Za-zÀ-ž]{3})/g;
+const MISREAD_DOLLAR_SIGN = /(?<![\w$])S(?=[\d,]{1,7}\.\d\d)/g;
+const MISREAD_L_OF_ML = /(?<=\d ?m)[1!|](?!\d)/g;
+/** As in "l syringe", "Iml" and "ler décembre". */
+const MISREAD_ONE = /(?<![^ (])[il|](?= ?(?:m[li1!|](?![a-z])|cc\b|syr|vial|[x@] )|er\b)/gi;
 const DIGITS_BY_LETTER: Readonly<Record<string, string>> = {
   O: '0',
   o: '0',
@@ -47,16 +51,21 @@ function repairNumber(text: string): string {
   );
 }
 
-/** Restores digits that OCR read as letters, as in "1O/09/2026". Offsets do not change. */
+/** Restores glyphs that OCR misread in or beside a number, as in "1O/09/2026". Offsets do not change. */
 export function repairDigits(text: string): string {
   return text
-    .replace(/(?<![\w$])S(?=[\d,]{1,7}\.\d\d)/g, '$')
+    .replace(MISREAD_DOLLAR_SIGN, '$')
     .replace(NUMBER_LIKE, repairNumber)
-    .replace(/(?<!\S)[Il|](?= ?(?:m[lL]\b|cc\b|[Ss]yr|[Vv]ial|[x@] ))/g, '1');
+    .replace(MISREAD_ONE, '1')
+    .replace(MISREAD_L_OF_ML, 'l');
 }
 
-export function getWordKey(word: string): string {
-  return normalizeName(word).replace(/rn|[0158|iß]/g, (glyph) => LETTERS_BY_GLYPH[glyph] ?? glyph);
+/** "rn" reads as "m" only in a longer word, so that RN differs from an initial. */
+function getWordKey(word: string): string {
+  return normalizeName(word).replace(
+    /(?!^rn$)rn|[0158|iß]/g,
+    (glyph) => LETTERS_BY_GLYPH[glyph] ?? glyph,
+  );
 }
 
 /** Splits `text` into words, numbers and the symbols that carry meaning; drops punctuation. */

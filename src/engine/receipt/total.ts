@@ -1,8 +1,8 @@
 import { sumBy } from '../collections';
 import { listValues } from './phrases';
-import type { Row } from './rows';
+import { hasCharge, hasOnlyAmounts, type Row } from './rows';
 import type { SummaryEntry, SummaryKind } from './summary';
-import { findAmountLabels, findSummaryTerms } from './vocabulary/summary';
+import { findSummaryTerms } from './vocabulary/summary';
 
 type Entries = readonly SummaryEntry[];
 
@@ -17,12 +17,12 @@ function isTotal({ kind, cents }: SummaryEntry): boolean {
   return kind === 'total' || (kind === 'due' && cents > 0);
 }
 
-/** A tax table repeats the word "total" for net amounts, so reading ends at its heading. */
+/** A tax table or a tip guide has totals of its own, so reading ends at its heading. */
 function listEntries(rows: readonly Row[]): SummaryEntry[] {
   const entries: SummaryEntry[] = [];
   for (const row of rows) {
-    const isTaxTable = listValues(findSummaryTerms(row.tokens)).includes('taxTable');
-    if (isTaxTable && entries.length > 0) break;
+    const isAppendix = listValues(findSummaryTerms(row.tokens)).includes('appendix');
+    if (isAppendix && entries.length > 0) break;
     entries.push(...row.summaryEntries);
   }
   return entries;
@@ -42,7 +42,10 @@ function findTotalIndex(entries: Entries): number {
       entry.cents > MAX_ROUNDING_CENTS &&
       Math.abs(entry.cents - totalCents) < MAX_ROUNDING_CENTS;
     const isEmptyRepeat = entry.cents === 0 && totalCents > 0;
-    if ((isTotal(entry) && !isEmptyRepeat) || isRoundedTotal) totalIndex = index;
+    // Directly below a total, a smaller amount due reflects a payment that was not recognized.
+    const isRemainder =
+      entry.kind === 'due' && index === totalIndex + 1 && entry.cents < totalCents;
+    if ((isTotal(entry) && !isEmptyRepeat && !isRemainder) || isRoundedTotal) totalIndex = index;
   }
   return totalIndex;
 }
@@ -83,12 +86,20 @@ function inferTotal(entries: Entries): number | null {
   return paidCents - sumKind(entries, 'change') - sumKind(entries, 'tip');
 }
 
-/** A card slip has one "Amount". It is a last resort, since an item can have that label too. */
-function findAmountRow(rows: readonly Row[]): number | null {
-  const [row, otherRow] = rows.filter(
-    ({ tokens, prices }) => prices.length === 1 && findAmountLabels(tokens)[0]?.startIndex === 0,
+/** A price without a known label is the total if it is the sum of the others, or the only one. */
+function findUnlabelledTotal(rows: readonly Row[]): number | null {
+  const chargedRows = rows.filter(hasCharge);
+  const getCents = (row: Row): number => row.prices.at(-1)?.cents ?? 0;
+  const sumCents = sumBy(chargedRows, getCents);
+  const isSumOfOthers = (row: Row): boolean => getCents(row) * 2 === sumCents;
+  const isOnlyAmount = (row: Row): boolean =>
+    chargedRows.length === 1 &&
+    (hasOnlyAmounts(row) || findSummaryTerms(row.tokens)[0]?.value === 'amount');
+
+  const totalRow = chargedRows.findLast(
+    (row) => row.products.length === 0 && (isSumOfOthers(row) || isOnlyAmount(row)),
   );
-  return (!otherRow && row?.prices[0]?.cents) || null;
+  return totalRow ? getCents(totalRow) : null;
 }
 
 /** The grand total after discounts and tax, before any tip, deposit or other payment. */
@@ -98,6 +109,6 @@ export function findTotal(rows: readonly Row[]): number | null {
   const total = entries[totalIndex];
   const cents = total
     ? adjustTotal(total, entries.slice(0, totalIndex))
-    : (inferTotal(entries) ?? findAmountRow(rows));
+    : (inferTotal(entries) ?? findUnlabelledTotal(rows));
   return cents !== null && cents >= 0 ? cents : null;
 }

@@ -17,6 +17,7 @@ export const findMeasures = createTagFinder({
   quantity: 'qty, quantity, menge, anzahl, anz, qté, quantité, cant, cantidad',
   pieces: 'pc, pcs, stk, stück',
   per: '/, per, pro, par, por, la, le',
+  off: 'off',
   each: 'ea, each, apiece, chacun, c/u',
   unitPrice: `unit price, price per unit, price each, rate, einzelpreis, prix unitaire, pu,
     precio unitario`,
@@ -37,7 +38,8 @@ export const findItemExclusions = createTagFinder({
   otherService: `consult, consultation, beratung, consulta, hydrafacial, dermaplane, dermaplaning,
     peel, peeling, laser, microneedling, dissolve, dissolving, dissolver, dissolution, reversal,
     removal, hylenex, hyalase, hyaluronidase, hylase, membership, cancellation, no show,
-    booking fee, numbing, gift card, gift certificate, deposit, anzahlung, acompte, señal`,
+    booking fee, ride, fare, parking,
+    numbing, gift card, gift certificate, deposit, anzahlung, acompte, señal`,
   notice: `next, upcoming, future, book, rebook, ask about, save, earn, earned, refer, remaining,
     balance, avoid, aftercare, results, recommended, expires on, trademark, refund,
     refunded, nächster, nächste, prochain, próxima`,
@@ -64,7 +66,7 @@ export const findColumnTitles = createTagFinder({
 
 /** Titles of documents that list treatments which have not taken place. */
 export const findOfferTitles = createTagFinder({
-  offer: `treatment menu, service menu, menu of services, price list, pricing, quote, quotation,
+  offer: `treatment menu, specials, special offers, service menu, menu of services, price list, pricing, quote, quotation,
     estimate, preisliste, kostenvoranschlag, devis, nos tarifs, presupuesto, lista de precios`,
 });
 

@@ -4,6 +4,7 @@ export const findProviderTerms = createTagFinder({
   business: `clinic, clinics, aesthetic, aesthetics, esthetics, med spa, medi spa, spa, medical,
     dermatology, derm, skin, beauty, wellness, cosmetic, cosmetics, injectables, laser, studio,
     lounge, plastic surgery, surgery, dental, institute, center, centre, facial, medicine, salon,
+    bar, boutique, lab, health, plastics, rejuvenation, ordination, mvz,
     llc, pllc, inc, ltd, limited, pty, sdn bhd, gmbh, praxis, privatpraxis, hautpraxis,
     hautarztpraxis, gemeinschaftspraxis, hautzentrum, klinik, zentrum, institut, ästhetik,
     ästhetische, medizin, dermatologie, cabinet, clinique, médecine, médical, médico, esthétique,
