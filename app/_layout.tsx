@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useNotificationTaps } from '@/components/reminders/useNotificationTaps';
 import { useColors } from '@/constants/theme';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
@@ -13,6 +14,7 @@ const SLIDE_UP_ROUTES = ['log', 'paywall'];
 
 export default function RootLayout(): ReactElement {
   const { background } = useColors();
+  useNotificationTaps();
   return (
     <Stack
       screenOptions={({ route }) => ({

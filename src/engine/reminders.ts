@@ -6,11 +6,14 @@ import type { Settings } from '@/types/settings';
 
 import { addCalendarDays, toCalendarDate, toLocalDate } from './calendarDate';
 import { groupBy } from './collections';
-import { formatShortDate } from './format';
+import { formatCount, formatShortDate } from './format';
 import { formatZoneList } from './zones';
 import { groupUpcomingCountdowns, type ZoneStatus } from './zoneStatus';
 
 const REMINDER_HOUR = 10;
+
+/** Android hibernates an app after about three months without use. */
+const HIBERNATION_DAYS = 90;
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_PENDING_COUNT = 60;
@@ -20,7 +23,7 @@ const NEUTRAL_TEXT = {
   body: 'A date in your log is coming up. Tap to take a look.',
 };
 
-export interface ReminderInput {
+interface ReminderInput {
   statuses: readonly ZoneStatus[];
   settings: Pick<Settings, 'remindersEnabled' | 'reminderLeadDays'>;
   /** The number of future fire times allowed; null means unlimited. */
@@ -30,6 +33,8 @@ export interface ReminderInput {
 
 /** The reminders of one fire date. Never empty, and in catalogue order. */
 export type ReminderGroup = [Reminder, ...Reminder[]];
+
+type ReminderSubject = Pick<Reminder, 'zoneId' | 'wearOffDate' | 'fireDate'>;
 
 /** One reminder for each countdown that ends today or later, soonest first. */
 export function planReminders(input: ReminderInput): Reminder[] {
@@ -70,8 +75,20 @@ export function groupReminders(reminders: readonly Reminder[]): ReminderGroup[] 
   return [...groupBy(reminders, (reminder) => reminder.fireDate).values()];
 }
 
-export function formatReminderZones(group: ReminderGroup): string {
-  return formatZoneList(group.map((reminder) => reminder.zoneId));
+export function formatReminderZones(reminders: readonly ReminderSubject[]): string {
+  return formatZoneList(reminders.map((reminder) => reminder.zoneId));
+}
+
+export function formatLeadDays(leadDays: number): string {
+  return leadDays === 0 ? 'On the day' : `${formatCount(leadDays, 'day')} before`;
+}
+
+/** True when the app could be hibernated before a scheduled reminder fires. */
+export function hasDistantReminder(reminders: readonly Reminder[], today: CalendarDate): boolean {
+  const hibernationDate = addCalendarDays(today, HIBERNATION_DAYS);
+  return reminders.some(
+    ({ state, fireDate }) => state === 'scheduled' && fireDate >= hibernationDate,
+  );
 }
 
 interface TextOptions {
@@ -79,14 +96,14 @@ interface TextOptions {
   locale: string;
 }
 
-function getNotificationText(
-  group: ReminderGroup,
+export function getNotificationText(
+  reminders: readonly [ReminderSubject, ...ReminderSubject[]],
   { showZones, locale }: TextOptions,
 ): Pick<NotificationRequest, 'title' | 'body'> {
   if (!showZones) return NEUTRAL_TEXT;
-  const [{ wearOffDate, fireDate }] = group;
+  const [{ wearOffDate, fireDate }] = reminders;
   return {
-    title: formatReminderZones(group),
+    title: formatReminderZones(reminders),
     body: `Estimated to wear off on ${formatShortDate(wearOffDate, locale, fireDate)}.`,
   };
 }

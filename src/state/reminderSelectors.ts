@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { planReminders } from '@/engine/reminders';
+import { groupReminders, planReminders } from '@/engine/reminders';
 import type { CalendarDate } from '@/types/primitives';
 import type { ZoneId } from '@/types/zone';
 
@@ -12,6 +12,8 @@ export const selectReminders = createSelector(
   (statuses, settings, { reminderLimit }, now) =>
     planReminders({ statuses, settings, reminderLimit, now: new Date(now) }),
 );
+
+export const selectReminderGroups = createSelector([selectReminders], groupReminders);
 
 /** The date of the scheduled reminder of the zone's current countdown, if it has one. */
 export function selectZoneReminderDate(state: RootState, zoneId: ZoneId): CalendarDate | null {

@@ -20,6 +20,12 @@ export function acceptDisclaimer(): CommitThunk {
   );
 }
 
+export function dismissHibernationNotice(): CommitThunk {
+  return commitChange(({ clock }) =>
+    documentActions.settingsChanged({ hibernationNoticeSeenAt: clock.now }),
+  );
+}
+
 export function updateDuration(change: DurationChange): CommitThunk {
   return commitChange(() =>
     v.is(v.nullable(durationDaysSchema), change.days)

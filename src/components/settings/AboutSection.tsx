@@ -1,0 +1,41 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+
+export function AboutSection(): ReactElement {
+  return (
+    <Section title="About">
+      <RowGroup>
+        <ListRow
+          icon="card-outline"
+          title="Subscription and restore purchases"
+          onPress={() => router.push('/settings/subscription')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          title="Disclaimer"
+          onPress={() => router.push('/settings/disclaimer')}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="Privacy"
+          onPress={() => router.push('/settings/privacy')}
+        />
+        <ListRow
+          icon="reader-outline"
+          title="Terms"
+          onPress={() => router.push('/settings/terms')}
+        />
+        <ListRow
+          icon="phone-portrait-outline"
+          title="Version"
+          value={Constants.expoConfig?.version}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
