@@ -36,7 +36,7 @@ const NOTHING_UPCOMING_CONTENT: WidgetMessageContent = {
 };
 
 /** `dayCount` is correct for one day. `wearOffDate` stays correct until the zone wears off. */
-export type WidgetPrecision = 'dayCount' | 'wearOffDate';
+type WidgetPrecision = 'dayCount' | 'wearOffDate';
 
 type Ring = Pick<WidgetCountdownContent, 'figure' | 'unit' | 'remainingRatio' | 'state'>;
 
