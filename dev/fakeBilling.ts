@@ -15,8 +15,8 @@ const YEAR_DAYS = 365;
 const TIMEOUT_MS = 30_000;
 
 interface CallFault {
+  kind: 'fail' | 'delay' | 'timeout';
   delayMs: number;
-  isRejected: boolean;
 }
 
 export interface FakeBilling extends Billing {
@@ -27,6 +27,8 @@ export interface FakeBilling extends Billing {
   isTrialEligible: boolean;
   /** The result of every purchase. */
   purchaseStatus: PurchaseResult['status'];
+  /** Applies to one call and is then cleared. */
+  nextFault: CallFault | null;
   failNextCall(): void;
   /** The answer is computed when the call is made and delivered `delayMs` later. */
   delayNextCall(delayMs: number): void;
@@ -42,7 +44,6 @@ export interface FakeBilling extends Billing {
 }
 
 export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
-  let nextFault: CallFault | null = null;
   let updateListener: (() => void) | undefined;
 
   function setSubscription(productId: string, remainingDays: number): void {
@@ -59,9 +60,10 @@ export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
   }
 
   async function answerCall<Answer>(computeAnswer: () => Answer): Promise<Answer> {
-    const { delayMs, isRejected } = nextFault ?? { delayMs: 0, isRejected: false };
-    nextFault = null;
-    const result = isRejected || fake.isOffline ? null : { answer: computeAnswer() };
+    const { kind, delayMs = 0 } = fake.nextFault ?? {};
+    fake.nextFault = null;
+    const isRejected = fake.isOffline || kind === 'fail' || kind === 'timeout';
+    const result = isRejected ? null : { answer: computeAnswer() };
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     if (!result) throw new Error(`fake store is unreachable; isOffline is ${fake.isOffline}`);
     return result.answer;
@@ -72,14 +74,15 @@ export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
     isOffline: false,
     isTrialEligible: true,
     purchaseStatus: 'purchased',
+    nextFault: null,
     failNextCall() {
-      nextFault = { delayMs: 0, isRejected: true };
+      fake.nextFault = { kind: 'fail', delayMs: 0 };
     },
     delayNextCall(delayMs) {
-      nextFault = { delayMs, isRejected: false };
+      fake.nextFault = { kind: 'delay', delayMs };
     },
     timeOutNextCall() {
-      nextFault = { delayMs: TIMEOUT_MS, isRejected: true };
+      fake.nextFault = { kind: 'timeout', delayMs: TIMEOUT_MS };
     },
     grantPremium: () => setSubscription(ANNUAL_PLAN.productId, YEAR_DAYS),
     grantTrial() {

@@ -1,20 +1,26 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { RowGroup } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
-import { toCalendarDate } from '@/engine/calendarDate';
+import { RADII, SPACING } from '@/constants/layout';
+import { createStyleHook } from '@/constants/theme';
 
+import { BillingPanel } from './BillingPanel';
+import { DevicePanel } from './DevicePanel';
+import { ScenarioPanel } from './ScenarioPanel';
 import type { DevClock } from '../devClock';
 import type { DevServices } from '../devServices';
-import { applyScenario, SCENARIO_NAMES, SCENARIOS } from '../scenarios/scenarios';
 
-const DAY_OFFSETS = [0, 1, 30, 90, 365];
+const PANEL_OPTIONS = [
+  { value: 'scenarios', label: 'Scenarios' },
+  { value: 'billing', label: 'Billing' },
+  { value: 'device', label: 'Device' },
+] as const;
 
 interface DevMenuProps {
   services: DevServices;
@@ -23,7 +29,9 @@ interface DevMenuProps {
 }
 
 export function DevMenu({ services, clock, onRelaunch }: DevMenuProps): ReactElement {
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const [panel, setPanel] = useState<(typeof PANEL_OPTIONS)[number]['value']>('scenarios');
 
   function relaunchApp(): void {
     setIsOpen(false);
@@ -32,48 +40,58 @@ export function DevMenu({ services, clock, onRelaunch }: DevMenuProps): ReactEle
 
   return (
     <SafeAreaProvider style={styles.overlay}>
-      <Touchable aria-label="Dev menu" onPress={() => setIsOpen(true)} style={styles.button}>
-        <Icon name="construct" size={16} tone="subtle" />
+      <Touchable aria-label="Dev menu" onPress={() => setIsOpen(true)} style={styles.target}>
+        <View style={styles.handle}>
+          <Icon name="construct" size={12} tone="onAccent" />
+        </View>
       </Touchable>
-      <Sheet title="Dev menu" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <Section title="Replace all data">
-          <RowGroup>
-            {SCENARIO_NAMES.map((name) => (
-              <ListRow
-                key={name}
-                title={name}
-                value={SCENARIOS[name].description}
-                onPress={() => applyScenario(name, services).then(relaunchApp)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-        <Section title={`Date: ${toCalendarDate(clock.getNow())}`}>
-          <RowGroup>
-            {DAY_OFFSETS.map((dayOffset) => (
-              <ListRow
-                key={dayOffset}
-                title={dayOffset === 0 ? 'Real date' : `Real date + ${dayOffset}`}
-                onPress={() => {
-                  clock.setDayOffset(dayOffset);
-                  relaunchApp();
-                }}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+      <Sheet
+        isTall
+        title="Dev menu"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <Button variant="secondary" icon="reload" label="Relaunch app" onPress={relaunchApp} />
+        }
+      >
+        <SegmentedControl
+          label="Panel"
+          options={PANEL_OPTIONS}
+          value={panel}
+          onChange={(value) => setPanel(value)}
+          style={styles.panelControl}
+        />
+        {panel === 'scenarios' && <ScenarioPanel services={services} onRelaunch={relaunchApp} />}
+        {panel === 'billing' && <BillingPanel billing={services.billing} />}
+        {panel === 'device' && (
+          <DevicePanel
+            clock={clock}
+            receiptReader={services.receiptReader}
+            onRelaunch={relaunchApp}
+          />
+        )}
       </Sheet>
     </SafeAreaProvider>
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  button: {
+const useStyles = createStyleHook((colors) => ({
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  // Only as wide as the screen gutter, so that it covers none of the app's controls.
+  target: {
     position: 'absolute',
     top: '20%',
-    right: -24,
-    paddingLeft: 2,
-    justifyContent: 'center',
+    right: 0,
+    minWidth: SPACING.gutter,
+    alignItems: 'flex-end',
   },
-});
+  handle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderTopLeftRadius: RADII.tile,
+    borderBottomLeftRadius: RADII.tile,
+    backgroundColor: colors.accent,
+  },
+  panelControl: { marginBottom: SPACING.sm },
+}));

@@ -6,7 +6,15 @@ import { buildSampleHistory } from './sampleHistory';
 import { addSamplePhotos } from './samplePhotos';
 import { applyLayoutStress } from './stressHistory';
 
-export const SCENARIO_NAMES = ['empty', 'free', 'premium', 'lapsed', 'large', 'stress'] as const;
+export const SCENARIO_NAMES = [
+  'empty',
+  'free',
+  'capped',
+  'premium',
+  'lapsed',
+  'large',
+  'stress',
+] as const;
 
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
@@ -18,7 +26,8 @@ interface Scenario {
 
 export const SCENARIOS: Record<ScenarioName, Scenario> = {
   empty: { description: 'Onboarded, no visits', visitCount: 0, subscription: 'none' },
-  free: { description: '2 visits', visitCount: 2, subscription: 'none' },
+  free: { description: '2 visits, free plan', visitCount: 2, subscription: 'none' },
+  capped: { description: '3 visits, the free limit', visitCount: 3, subscription: 'none' },
   premium: { description: '50 visits, photos', visitCount: 50, subscription: 'active' },
   lapsed: { description: '10 visits, expired', visitCount: 10, subscription: 'expired' },
   large: { description: '500 visits', visitCount: 500, subscription: 'active' },
@@ -40,7 +49,7 @@ export async function applyScenario(name: ScenarioName, services: DevServices): 
   if (subscription !== 'none') document = await addSamplePhotos(document, files);
   await storage.setItem(DOCUMENT_KEY, JSON.stringify(document));
 
-  billing.entitlement = { isPremium: false, productId: null, expiresAt: null };
+  billing.endSubscription();
   if (subscription === 'active') billing.grantPremium();
   const entitlement = { ...billing.entitlement, checkedAt: now.toISOString() };
   await storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
