@@ -6,13 +6,12 @@ import { BenefitList } from '@/components/premium/BenefitList';
 import { LegalLinks } from '@/components/premium/LegalLinks';
 import { OfferPanel } from '@/components/premium/OfferPanel';
 import { OutcomeBanner } from '@/components/premium/OutcomeBanner';
+import { PaywallHeader } from '@/components/premium/PaywallHeader';
 import { PaywallHero } from '@/components/premium/PaywallHero';
 import { useBillingRequest } from '@/components/premium/useBillingRequest';
-import { StackHeader } from '@/components/ui/Header';
 import { navigateBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stacks';
-import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
 import { isInAppPath } from '@/engine/inAppPath';
 import { useAppSelector } from '@/state/hooks';
@@ -32,24 +31,13 @@ export default function PaywallScreen(): ReactElement {
     }, [isPremium, next]),
   );
 
-  const restoreButton = (
-    <TextButton
-      label={request.activeKind === 'restore' ? 'Restoring…' : 'Restore'}
-      disabled={request.activeKind !== null}
-      onPress={request.startRestore}
-    />
-  );
-
   return (
-    <Screen
-      hasHero
-      header={<StackHeader isClosable action={restoreButton} />}
-      footer={request.outcome && <OutcomeBanner outcome={request.outcome} />}
-    >
+    <Screen hasHero header={<PaywallHeader request={request} />}>
       <PaywallHero />
       <Column justify="center" style={styles.benefits}>
         <BenefitList />
       </Column>
+      {request.purchaseOutcome && <OutcomeBanner outcome={request.purchaseOutcome} />}
       <Column style={styles.purchase}>
         <OfferPanel request={request} />
         <LegalLinks />

@@ -1,4 +1,4 @@
-import { getAccess, isPremiumActive } from './access';
+import { getAccess, getSubscriptionStatus, isPremiumActive } from './access';
 
 const SUBSCRIPTION = {
   isPremium: true,
@@ -68,5 +68,19 @@ describe('getAccess', () => {
       reminderLimit: null,
       insightsWindowDays: null,
     });
+  });
+});
+
+describe('getSubscriptionStatus', () => {
+  it.each([
+    ['2027-06-01T12:00:00Z', 'active'],
+    ['2027-06-01T12:00:01Z', 'grace'],
+    ['2027-06-04T12:00:01Z', 'unconfirmed'],
+  ])('at %s is %s', (now, expected) => {
+    expect(getSubscriptionStatus(SUBSCRIPTION, now)).toBe(expected);
+  });
+
+  it('is free without a subscription', () => {
+    expect(getSubscriptionStatus(null, '2027-06-01T12:00:00Z')).toBe('free');
   });
 });

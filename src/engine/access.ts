@@ -4,8 +4,8 @@ import type { Entitlement } from '@/types/entitlement';
 
 export const FREE_TREATMENT_LIMIT = 3;
 const FREE_REMINDER_LIMIT = 1;
-const FREE_INSIGHTS_WINDOW_DAYS = 90;
-const OFFLINE_GRACE_DAYS = 3;
+export const FREE_INSIGHTS_WINDOW_DAYS = 90;
+export const OFFLINE_GRACE_DAYS = 3;
 
 /** What the user may do. Viewing, editing and deleting are never restricted. */
 export interface Access {
@@ -45,4 +45,17 @@ export function getAccess(isPremium: boolean, treatmentCount: number): Access {
     reminderLimit: isPremium ? null : FREE_REMINDER_LIMIT,
     insightsWindowDays: isPremium ? null : FREE_INSIGHTS_WINDOW_DAYS,
   };
+}
+
+/** `grace` and `unconfirmed`: `expiresAt` has passed and the store has not confirmed a renewal. */
+export type SubscriptionStatus = 'free' | 'active' | 'grace' | 'unconfirmed';
+
+export function getSubscriptionStatus(
+  entitlement: Entitlement | null,
+  now: string,
+): SubscriptionStatus {
+  if (!entitlement?.isPremium) return 'free';
+  if (!isPremiumActive(entitlement, now)) return 'unconfirmed';
+  const { expiresAt } = entitlement;
+  return expiresAt !== null && Date.parse(expiresAt) < Date.parse(now) ? 'grace' : 'active';
 }

@@ -20,14 +20,14 @@ function Footnote({ text }: { text: string }): ReactElement {
   );
 }
 
-function LoadingOffers({ onRetry }: { onRetry(): void }): ReactElement {
+function LoadingOffers(): ReactElement {
   return (
     <Column gap="md">
       <Column gap="sm">
         <PlanCardSkeleton />
         <PlanCardSkeleton />
       </Column>
-      <Button variant="secondary" label="Loading prices" isBusy onPress={onRetry} />
+      <Button variant="secondary" label="Loading prices" isBusy onPress={() => {}} />
       <Footnote text={`Prices come from ${PLATFORM_STORE.name},\nin your own currency.`} />
     </Column>
   );
@@ -58,7 +58,7 @@ export function OfferPanel({ request }: { request: BillingRequest }): ReactEleme
   const [selectedProductId, setSelectedProductId] = useState<string>();
   const selectedOffer = offers.find((offer) => offer.productId === selectedProductId) ?? offers[0];
 
-  if (isLoading) return <LoadingOffers onRetry={reloadOffers} />;
+  if (isLoading) return <LoadingOffers />;
   if (!selectedOffer) return <UnavailableOffers onRetry={reloadOffers} />;
   return (
     <Column gap="md">

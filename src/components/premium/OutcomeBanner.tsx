@@ -21,6 +21,7 @@ const BANNERS: Record<BillingOutcome, ComponentProps<typeof Banner>> = {
   },
   restored: { tone: 'fresh', icon: 'checkmark-circle-outline', message: 'Premium is restored.' },
   nothingToRestore: {
+    tone: 'fading',
     message: `No active subscription was found for this ${PLATFORM_STORE.accountName}.`,
   },
   restoreFailed: {

@@ -17,8 +17,10 @@ type RequestKind = 'purchase' | 'restore';
 export interface BillingRequest {
   /** The request that is waiting for the store. */
   activeKind: RequestKind | null;
-  /** The result of the last request; null while one is active. */
-  outcome: BillingOutcome | null;
+  /** The result of the last request, if that was a purchase. */
+  purchaseOutcome: BillingOutcome | null;
+  /** The result of the last request, if that was a restore. */
+  restoreOutcome: BillingOutcome | null;
   startPurchase(productId: string): void;
   startRestore(): void;
 }
@@ -28,7 +30,7 @@ export function useBillingRequest(): BillingRequest {
   const dispatch = useAppDispatch();
   // State alone would let a second tap through before the next render.
   const isActive = useRef(false);
-  const [activeKind, setActiveKind] = useState<RequestKind | null>(null);
+  const [lastKind, setLastKind] = useState<RequestKind | null>(null);
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
 
   async function runRequest(
@@ -37,18 +39,18 @@ export function useBillingRequest(): BillingRequest {
   ): Promise<void> {
     if (isActive.current) return;
     isActive.current = true;
-    setActiveKind(kind);
+    setLastKind(kind);
     setOutcome(null);
     const result = await dispatch(thunk);
     if (result === 'purchased' || result === 'restored') playSuccessHaptic();
     isActive.current = false;
-    setActiveKind(null);
     setOutcome(result);
   }
 
   return {
-    activeKind,
-    outcome,
+    activeKind: outcome === null ? lastKind : null,
+    purchaseOutcome: lastKind === 'purchase' ? outcome : null,
+    restoreOutcome: lastKind === 'restore' ? outcome : null,
     startPurchase: (productId) => runRequest('purchase', purchasePremium(productId)),
     startRestore: () => runRequest('restore', restorePremium()),
   };
