@@ -34,7 +34,7 @@ export function PlanCard({ offer, isSelected, disabled, onSelect }: PlanCardProp
     >
       <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={RADIO_SIZE} />
       <Row fill wrap justify="space-between" style={styles.wrapping}>
-        <Row wrap style={styles.wrapping}>
+        <Row wrap style={[styles.wrapping, styles.name]}>
           <Text variant="rowTitle">{offer.name}</Text>
           {offer.trialDays > 0 && <Badge tone="fresh" label={describeTrial(offer)} />}
         </Row>
@@ -78,6 +78,8 @@ const useStyles = createStyleHook((colors) => ({
   },
   selected: { borderColor: colors.accent },
   wrapping: { flexShrink: 1, columnGap: SPACING.sm },
+  // The badge wraps below the name before the price leaves its column.
+  name: { flexGrow: 1, flexBasis: 96 },
   price: { flexShrink: 1 },
   skeleton: { width: 84, height: 14, borderRadius: RADII.pill, backgroundColor: colors.divider },
   skeletonRadio: { width: RADIO_SIZE, height: RADIO_SIZE },

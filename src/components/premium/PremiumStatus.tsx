@@ -34,7 +34,7 @@ export function PremiumStatus({ entitlement }: { entitlement: Entitlement }): Re
               Evenfall Premium
             </Text>
             <Text tone="subtle" align="center">
-              Everything is unlocked. Thank you.
+              Every feature is unlocked
             </Text>
           </Column>
           <Badge tone="fresh" label="Active" />
