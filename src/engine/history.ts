@@ -2,10 +2,9 @@ import type { ZoneId } from '@/types/zone';
 
 import { getYear } from './calendarDate';
 import { groupBy } from './collections';
+import { UNSPECIFIED_PROVIDER_ID } from './providerOptions';
 import type { Visit } from './visits';
 import { getAreaZoneIds } from './zones';
-
-export const UNSPECIFIED_PROVIDER_ID = 'unspecified';
 
 /** A null criterion matches every visit. */
 export interface HistoryFilter {

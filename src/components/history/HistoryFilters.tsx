@@ -6,10 +6,9 @@ import { SelectChip } from '@/components/ui/SelectChip';
 import { Row } from '@/components/ui/Stacks';
 import { SPACING } from '@/constants/layout';
 import { groupBy } from '@/engine/collections';
-import { UNSPECIFIED_PROVIDER_ID, type HistoryFilter } from '@/engine/history';
-import { compareNames } from '@/engine/names';
+import type { HistoryFilter } from '@/engine/history';
 import { sortProducts } from '@/engine/products';
-import { UNSPECIFIED_PROVIDER_NAME } from '@/engine/visits';
+import { listProviderOptions } from '@/engine/providerOptions';
 import { formatZoneList, getAreaZoneIds, getZone, isZoneId } from '@/engine/zones';
 import { useAppSelector } from '@/state/hooks';
 import { selectProviders, selectUsedProducts, selectZoneStatuses } from '@/state/selectors';
@@ -43,10 +42,7 @@ interface HistoryFiltersProps {
 }
 
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactElement {
-  const providerOptions = useAppSelector(selectProviders)
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => compareNames(first.label, second.label))
-    .concat({ value: UNSPECIFIED_PROVIDER_ID, label: UNSPECIFIED_PROVIDER_NAME });
+  const providerOptions = listProviderOptions(useAppSelector(selectProviders));
   const productOptions = sortProducts(useAppSelector(selectUsedProducts)).map((product) => ({
     value: product.id,
     label: product.brandName,

@@ -113,3 +113,8 @@ export function normalizePriceText(text: string, format: NumberFormat): string {
 export function normalizeAmountText(text: string, locale: string): string {
   return formatAmountText(parseAmount(text, { locale }), locale) || text;
 }
+
+/** Both drafts descend from one `createDraft` call, so their keys are in the same order. */
+export function hasDraftChanged(initialDraft: VisitDraft, draft: VisitDraft): boolean {
+  return JSON.stringify(initialDraft) !== JSON.stringify(draft);
+}

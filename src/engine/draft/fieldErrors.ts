@@ -19,6 +19,7 @@ import { formatPriceText, type NumberFormat } from './draft';
 // Each function returns the message for the user, or null when the value is valid.
 
 const NEGATIVE_NUMBER = /^\D*[-−–]\D*\d/;
+const MAX_SYRINGE_SIZE_ML = 20;
 
 export function getDateError(date: CalendarDate, maxDate: CalendarDate): string | null {
   if (date > maxDate) return 'The date can’t be in the future.';
@@ -70,4 +71,11 @@ export function getPriceError(text: string, format: NumberFormat): string | null
   return digitCount === 0
     ? 'Enter the price as a whole number.'
     : `Enter the price as a number, with up to ${digitCount} decimals.`;
+}
+
+/** The size is optional, so blank text is valid. */
+export function getSyringeSizeError(text: string, locale: string): string | null {
+  const sizeMl = parseAmount(text, { locale }) ?? 0;
+  const isValid = text.trim() === '' || (sizeMl > 0 && sizeMl <= MAX_SYRINGE_SIZE_ML);
+  return isValid ? null : `Enter a size above 0 and up to ${MAX_SYRINGE_SIZE_ML} mL.`;
 }

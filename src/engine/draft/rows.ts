@@ -2,6 +2,7 @@ import { CATEGORIES } from '@/data/categories';
 import type { Product } from '@/types/product';
 import type { ZoneId } from '@/types/zone';
 
+import { getUniqueValues } from '../collections';
 import { parseMoney } from '../numberInput';
 import { splitAmountByCounts, splitByCounts } from '../split';
 import { getAreaZoneIds } from '../zones';
@@ -111,4 +112,11 @@ export function fillLotNumbers(rows: DraftRow[], rowIndex: number): DraftRow[] {
       ? { ...row, lotNumber: source.lotNumber }
       : row,
   );
+}
+
+/** The selection rule of `toggleZone`, for a plain list of zones. */
+export function toggleZoneId(zoneIds: readonly ZoneId[], zoneId: ZoneId): ZoneId[] {
+  return zoneIds.includes(zoneId)
+    ? zoneIds.filter((id) => id !== zoneId)
+    : getUniqueValues([...zoneIds, ...getAreaZoneIds(zoneId)]);
 }
