@@ -22,6 +22,8 @@ const services = createDevServices(clock, scenarioName === null);
 globalThis.devServices = services;
 
 async function prepareServices(): Promise<void> {
+  // The browser's file store loads its persisted files asynchronously.
+  await services.files.listPrivateFiles();
   if (scenarioName) await applyScenario(scenarioName, services);
   await globalThis.configureDevServices?.(services);
   // The benchmark measures launch from here, so that generating sample data is not counted.

@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { FaceViewControl } from '@/components/faceMap/FaceViewControl';
 import { ProfileBanner } from '@/components/faceMap/ProfileBanner';
-import { EmptyHomeCard } from '@/components/home/EmptyHomeCard';
 import { HomeActions } from '@/components/home/HomeActions';
 import { HomeHero } from '@/components/home/HomeHero';
+import { LogPromptCard } from '@/components/home/LogPromptCard';
 import { NextToFadeCard } from '@/components/home/NextToFadeCard';
 import { ZoneCountdowns } from '@/components/home/ZoneCountdowns';
-import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SHORT_DISCLAIMER } from '@/constants/disclaimer';
@@ -18,11 +16,10 @@ import type { FaceView } from '@/types/zone';
 export default function HomeScreen(): ReactElement {
   const [view, setView] = useState<FaceView>('front');
   const hasTreatments = useAppSelector(selectTreatmentCount) > 0;
-  const viewControl = <FaceViewControl isSunken value={view} onChange={setView} />;
 
   return (
-    <Screen isTab hasHero header={<TabHeader title="Evenfall" action={viewControl} />}>
-      <HomeHero view={view} />
+    <Screen isTab hasHero>
+      <HomeHero view={view} onViewChange={setView} />
       <ProfileBanner view={view} />
       {hasTreatments ? (
         <>
@@ -34,7 +31,10 @@ export default function HomeScreen(): ReactElement {
           </Text>
         </>
       ) : (
-        <EmptyHomeCard />
+        <LogPromptCard
+          title="No treatments yet"
+          message="Log a visit and each zone gets its own countdown."
+        />
       )}
     </Screen>
   );

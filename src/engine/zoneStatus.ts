@@ -36,6 +36,8 @@ export interface Countdown {
 export interface ZoneStatus extends Countdown {
   /** The zone's countdowns of other categories that have not worn off. */
   alsoActive: Countdown[];
+  /** Those that would still be active, had the user not reported their end. */
+  endedEarly: Countdown[];
 }
 
 /** Never empty, and in catalogue order. */
@@ -80,6 +82,10 @@ export function buildZoneStatuses(
     .map(([current, ...older]) => ({
       ...current,
       alsoActive: older.filter((countdown) => countdown.state !== 'wornOff'),
+      endedEarly: older.filter(
+        ({ endedOn, records, durationDays }) =>
+          endedOn !== null && countDaysBetween(records[0].date, today) < durationDays,
+      ),
     }))
     .sort((first, second) => compareZoneIds(first.zoneId, second.zoneId));
 }

@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FaceLegend } from '@/components/faceMap/FaceLegend';
 import { FaceMap } from '@/components/faceMap/FaceMap';
+import { FaceViewControl } from '@/components/faceMap/FaceViewControl';
+import { TabHeader } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { Column } from '@/components/ui/Stacks';
 import { SPACING } from '@/constants/layout';
@@ -16,7 +18,12 @@ const MIN_MAP_HEIGHT = 250;
 /** The height that the header, the first card, the buttons and the tab bar need. */
 const RESERVED_HEIGHT = 450;
 
-export function HomeHero({ view }: { view: FaceView }): ReactElement {
+interface HomeHeroProps {
+  view: FaceView;
+  onViewChange(view: FaceView): void;
+}
+
+export function HomeHero({ view, onViewChange }: HomeHeroProps): ReactElement {
   const zoneStates = useAppSelector(selectZoneStates);
   const windowSize = useWindowDimensions();
   const mapHeight = Math.max(MIN_MAP_HEIGHT, windowSize.height - RESERVED_HEIGHT);
@@ -26,6 +33,12 @@ export function HomeHero({ view }: { view: FaceView }): ReactElement {
   );
   return (
     <Hero isOverlapped>
+      <Column style={styles.header}>
+        <TabHeader
+          title="Evenfall"
+          action={<FaceViewControl isSunken value={view} onChange={onViewChange} />}
+        />
+      </Column>
       <Column gap="sm" style={styles.content}>
         <FaceMap
           hasHalo
@@ -41,4 +54,7 @@ export function HomeHero({ view }: { view: FaceView }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  header: { marginHorizontal: -SPACING.gutter },
+  content: { paddingBottom: SPACING.md },
+});

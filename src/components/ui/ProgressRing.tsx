@@ -60,5 +60,5 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
+  ring: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
 });

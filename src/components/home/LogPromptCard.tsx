@@ -6,17 +6,23 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 
-export function EmptyHomeCard(): ReactElement {
+export function LogPromptCard({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}): ReactElement {
   const logTreatment = useLogTreatment();
   return (
     <Card>
       <Column gap="lg">
         <Column gap="xs">
           <Text role="heading" variant="subtitle" align="center">
-            No treatments yet
+            {title}
           </Text>
           <Text tone="subtle" align="center">
-            Log a visit and each zone gets its own countdown.
+            {message}
           </Text>
         </Column>
         <Button label="Log treatment" icon="add" onPress={logTreatment} />

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stacks';
+import { Stat } from '@/components/ui/Stat';
+import { formatDose, formatProductNames } from '@/engine/doseText';
+import { formatShortDate } from '@/engine/format';
+import type { ZoneStatus } from '@/engine/zoneStatus';
+import { useAppSelector } from '@/state/hooks';
+import { selectZoneReminderDate } from '@/state/reminderSelectors';
+import { selectLocale, selectToday } from '@/state/selectors';
+import type { CalendarDate } from '@/types/primitives';
+
+export function ZoneSummary({ status }: { status: ZoneStatus }): ReactElement {
+  const locale = useAppSelector(selectLocale);
+  const today = useAppSelector(selectToday);
+  const reminderDate = useAppSelector((state) => selectZoneReminderDate(state, status.zoneId));
+  const { records, wearOffDate, endedOn } = status;
+  const formatDay = (date: CalendarDate): string => formatShortDate(date, locale, today);
+  const reminderText = reminderDate ? `Reminder on ${formatDay(reminderDate)}` : 'No reminder';
+
+  return (
+    <Card>
+      <Row wrap gap="lg" align="flex-start">
+        <Stat
+          label="Last dose"
+          value={formatDose(records, locale)}
+          caption={`${formatProductNames(records)} · ${formatDay(records[0].date)}`}
+        />
+        <Stat
+          label={endedOn ? 'Wore off' : 'Estimated wear-off'}
+          value={formatDay(wearOffDate)}
+          caption={endedOn ? 'As you reported' : reminderText}
+        />
+      </Row>
+    </Card>
+  );
+}
