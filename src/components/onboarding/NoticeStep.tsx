@@ -12,7 +12,12 @@ import { acceptDisclaimer } from '@/state/settingsThunks';
 
 import { OnboardingPage } from './OnboardingPage';
 
-export function NoticeStep(): ReactElement {
+interface NoticeStepProps {
+  isRestoring: boolean;
+  onRestore(): void;
+}
+
+export function NoticeStep({ isRestoring, onRestore }: NoticeStepProps): ReactElement {
   const { commit, isPending, errorMessage } = useCommit();
   return (
     <OnboardingPage
@@ -27,6 +32,12 @@ export function NoticeStep(): ReactElement {
             label="I understand"
             isBusy={isPending}
             onPress={() => commit(acceptDisclaimer())}
+          />
+          <Button
+            label="Restore a backup"
+            variant="plain"
+            isBusy={isRestoring}
+            onPress={onRestore}
           />
         </>
       }

@@ -1,0 +1,37 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { ProgressOptions } from '@/engine/backup/backupArchive';
+
+export interface Progress {
+  doneCount: number;
+  totalCount: number;
+}
+
+interface ProgressTracker {
+  /** Null until the operation has processed its first image. */
+  progress: Progress | null;
+  /** Resets the progress and returns the options for the next operation. */
+  startOperation(): Required<ProgressOptions>;
+  cancelOperation(): void;
+}
+
+/** Tracks one cancellable operation at a time. Unmounting cancels it. */
+export function useProgress(): ProgressTracker {
+  const controller = useRef<AbortController>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
+
+  useEffect(() => () => controller.current?.abort(), []);
+
+  return {
+    progress,
+    startOperation() {
+      controller.current = new AbortController();
+      setProgress(null);
+      return {
+        signal: controller.current.signal,
+        onProgress: (doneCount, totalCount) => setProgress({ doneCount, totalCount }),
+      };
+    },
+    cancelOperation: () => controller.current?.abort(),
+  };
+}

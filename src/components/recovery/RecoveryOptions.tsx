@@ -1,0 +1,117 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { LogSummaryCard } from '@/components/backup/LogSummaryCard';
+import { RestoreSheet } from '@/components/backup/RestoreSheet';
+import { useRestoreFlow } from '@/components/backup/useRestoreFlow';
+import { Banner } from '@/components/ui/Banner';
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { useColors } from '@/constants/theme';
+import { summarizeLog } from '@/engine/backup/logSummary';
+import { useServices } from '@/services/ServicesContext';
+import { useAppDispatch } from '@/state/hooks';
+import { launchApp } from '@/state/launch';
+import { readRecoveryCopy } from '@/state/recoveryCopy';
+import {
+  authorizeRecovery,
+  restoreRecoveryCopy,
+  shareUnreadableData,
+  startFresh,
+} from '@/state/recoveryThunks';
+import type { LogDocument } from '@/types/document';
+
+import { ReplaceLogSheet } from './ReplaceLogSheet';
+
+const UNLOCK_MESSAGE = 'These options need your face, fingerprint or passcode. Try again.';
+const SHARING_MESSAGE =
+  'Couldn’t save the data. Check that this phone has free space, then try again.';
+
+export function RecoveryOptions(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { files } = useServices();
+  const { accent } = useColors();
+  const restoreFlow = useRestoreFlow(() => dispatch(launchApp()));
+  const [recoveryCopy, setRecoveryCopy] = useState<LogDocument | null>(null);
+  const [openSheet, setOpenSheet] = useState<'recoveryCopy' | 'freshStart' | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const spinner = <ActivityIndicator aria-label="Working" color={accent} />;
+
+  useEffect(() => {
+    readRecoveryCopy(files).then(setRecoveryCopy);
+  }, [files]);
+
+  async function runAuthorized(action: () => unknown): Promise<void> {
+    if (isSharing || restoreFlow.isPicking) return;
+    const isAuthorized = await dispatch(authorizeRecovery());
+    setErrorMessage(isAuthorized ? null : UNLOCK_MESSAGE);
+    if (isAuthorized) await action();
+  }
+
+  async function shareData(): Promise<void> {
+    setIsSharing(true);
+    if (!(await dispatch(shareUnreadableData()))) setErrorMessage(SHARING_MESSAGE);
+    setIsSharing(false);
+  }
+
+  return (
+    <>
+      {errorMessage !== null && (
+        <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />
+      )}
+      <RowGroup>
+        {recoveryCopy && (
+          <ListRow
+            icon="time-outline"
+            title="Use the recovery copy"
+            subtitle="Kept on this phone after each change"
+            onPress={() => runAuthorized(() => setOpenSheet('recoveryCopy'))}
+          />
+        )}
+        <ListRow
+          icon="archive-outline"
+          title="Restore a backup"
+          subtitle="From a file that you saved"
+          accessory={restoreFlow.isPicking && spinner}
+          onPress={() => runAuthorized(restoreFlow.pickBackup)}
+        />
+        <ListRow
+          icon="share-outline"
+          title="Save the unreadable data"
+          subtitle="With your photos, before you replace it"
+          accessory={isSharing && spinner}
+          onPress={() => runAuthorized(shareData)}
+        />
+        <ListRow
+          isDestructive
+          icon="trash-outline"
+          title="Start fresh"
+          onPress={() => runAuthorized(() => setOpenSheet('freshStart'))}
+        />
+      </RowGroup>
+      {recoveryCopy && (
+        <ReplaceLogSheet
+          isOpen={openSheet === 'recoveryCopy'}
+          title="Use the recovery copy?"
+          message="It replaces the log that couldn’t be opened. Your very last change may be missing."
+          confirmLabel="Use this copy"
+          replaceLog={restoreRecoveryCopy(recoveryCopy)}
+          onClose={() => setOpenSheet(null)}
+        >
+          <LogSummaryCard title="Recovery copy" summary={summarizeLog(recoveryCopy)} />
+        </ReplaceLogSheet>
+      )}
+      <ReplaceLogSheet
+        isDestructive
+        isOpen={openSheet === 'freshStart'}
+        title="Start fresh?"
+        message="This deletes the unreadable log, its recovery copy and all its photos. It can’t be undone. Save the unreadable data first if you might need it later."
+        confirmLabel="Delete and start fresh"
+        replaceLog={startFresh()}
+        onClose={() => setOpenSheet(null)}
+      />
+      <RestoreSheet flow={restoreFlow} />
+    </>
+  );
+}
