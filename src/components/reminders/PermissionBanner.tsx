@@ -21,7 +21,7 @@ export function PermissionBanner(): ReactNode {
       tone="fading"
       icon="notifications-off-outline"
       title="Notifications are off"
-      message="Your reminders appear only in the app, on Home."
+      message="Reminders appear only inside the app."
       action={action}
     />
   );

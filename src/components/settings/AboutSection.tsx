@@ -12,7 +12,8 @@ export function AboutSection(): ReactElement {
       <RowGroup>
         <ListRow
           icon="card-outline"
-          title="Subscription and restore purchases"
+          title="Subscription"
+          subtitle="Manage or restore purchases"
           onPress={() => router.push('/settings/subscription')}
         />
         <ListRow
