@@ -1,7 +1,7 @@
 import type { ZoneId } from '@/types/zone';
 
 import { compareStrings, groupBy } from './collections';
-import { listPhotoZoneIds, type VisitPhoto } from './photos';
+import { listPhotoZoneIds, listTreatedZoneIds, type VisitPhoto } from './photos';
 import type { Visit } from './visits';
 
 /** A null criterion matches every photo. */
@@ -21,6 +21,8 @@ export interface PhotoGroup {
 }
 
 export type PhotoPair = [left: VisitPhoto, right: VisitPhoto];
+
+export type PairSide = 'left' | 'right';
 
 export function filterPhotos(
   photos: readonly VisitPhoto[],
@@ -78,4 +80,34 @@ export function choosePair(photos: readonly VisitPhoto[], photo = photos[0]): Ph
     );
   if (!counterpart) return null;
   return isEarlier(photo, counterpart) ? [photo, counterpart] : [counterpart, photo];
+}
+
+/** The first photo of the oldest visit and the last of the newest; null for a single visit. */
+export function chooseLongestPair(photos: readonly VisitPhoto[]): PhotoPair | null {
+  const groups = [...groupBy(photos, (photo) => photo.treatmentId).values()];
+  const oldest = groups.at(-1)?.[0];
+  const newest = groups[0]?.at(-1);
+  return groups.length > 1 && oldest && newest ? [oldest, newest] : null;
+}
+
+/** Choosing the photo that is on the other side swaps the two. */
+export function replacePairSide(
+  [left, right]: PhotoPair,
+  side: PairSide,
+  photo: VisitPhoto,
+): PhotoPair {
+  if (side === 'left') return [photo, photo.id === right.id ? left : right];
+  return [photo.id === left.id ? right : left, photo];
+}
+
+/** The visits that a photo added under `filter` can belong to. */
+export function filterPhotoVisits(
+  visits: readonly Visit[],
+  { visitId, zoneId }: PhotoFilter,
+): Visit[] {
+  return visits.filter(
+    (visit) =>
+      (visitId === null || visit.id === visitId) &&
+      (zoneId === null || listTreatedZoneIds(visit).includes(zoneId)),
+  );
 }

@@ -17,4 +17,9 @@ export interface ImagePicker {
    * without metadata. The caller must move or delete it. Never rejects.
    */
   pickImage(source: ImageSource): Promise<PickImageResult>;
+  /**
+   * Deletes the image of a pick that Android interrupted by destroying the activity. The screen
+   * that asked for it no longer exists. Never rejects.
+   */
+  discardInterruptedPick(): Promise<void>;
 }

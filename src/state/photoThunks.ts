@@ -15,7 +15,7 @@ interface NewPhoto extends Pick<Photo, 'treatmentId' | 'zoneId' | 'kind'> {
   takenAt?: string;
 }
 
-export type PhotoChanges = Partial<Pick<Photo, 'zoneId' | 'kind' | 'takenAt'>>;
+type PhotoChanges = Partial<Pick<Photo, 'zoneId' | 'kind' | 'takenAt'>>;
 
 /** Moves the image at `uri` into the private directory. After a failure the image is deleted. */
 export function addPhoto({ uri, takenAt, ...tags }: NewPhoto): CommitThunk {

@@ -18,11 +18,10 @@ import {
 import { useAppSelector } from '@/state/hooks';
 import { selectLocale } from '@/state/selectors';
 
+import { PHOTO_ASPECT_RATIO } from './photoLayout';
 import { StoredImage } from './StoredImage';
 
-export const PHOTO_ASPECT_RATIO = 4 / 5;
-
-export function KindBadge({ kind }: { kind: PhotoKind }): ReactElement {
+function KindBadge({ kind }: { kind: PhotoKind }): ReactElement {
   return <Badge label={PHOTO_KIND_LABELS[kind]} tone={kind === 'after' ? 'onAccent' : 'accent'} />;
 }
 

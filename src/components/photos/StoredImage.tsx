@@ -13,18 +13,23 @@ interface StoredImageProps {
   path: string;
   /** Omit it when the surrounding control describes the image. */
   label?: string;
-  contentFit?: 'cover' | 'contain';
   /** Reduces the missing-file placeholder to its icon. */
   isThumbnail?: boolean;
+  /** Decodes every pixel instead of only as many as the frame shows. */
+  isZoomable?: boolean;
+  /** Called with the image's width divided by its height. */
+  onLoad?(aspectRatio: number): void;
   /** Sets the size. Without it the image fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
 
+/** An image from the private directory, cropped to fill its frame. */
 export function StoredImage({
   path,
   label,
-  contentFit = 'cover',
   isThumbnail = false,
+  isZoomable = false,
+  onLoad,
   style = StyleSheet.absoluteFill,
 }: StoredImageProps): ReactElement {
   const styles = useStyles();
@@ -49,11 +54,12 @@ export function StoredImage({
         source={{ uri: files.getPrivateUri(path) }}
         accessible={label !== undefined}
         accessibilityLabel={label ?? ''}
-        contentFit={contentFit}
         // The default policy would copy the image into the disk cache, where it outlives deletion.
         cachePolicy="memory"
+        allowDownscaling={!isZoomable}
         recyclingKey={path}
         draggable={false}
+        onLoad={({ source }) => onLoad?.(source.width / source.height)}
         onError={() => setMissingPath(path)}
         style={StyleSheet.absoluteFill}
       />

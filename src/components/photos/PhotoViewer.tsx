@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { StackHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stacks';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/engine/format';
+import {
+  describePhoto,
+  formatPhotoTiming,
+  formatPhotoZone,
+  getPhotoDate,
+  PHOTO_KIND_LABELS,
+  type VisitPhoto,
+} from '@/engine/photos';
+import { choosePair, filterPhotos } from '@/engine/photoTimeline';
+import { useAppSelector } from '@/state/hooks';
+import { selectVisitPhotos } from '@/state/photoSelectors';
+import { selectLocale } from '@/state/selectors';
+
+import { openComparison } from './openComparison';
+import { PhotoStrip } from './PhotoStrip';
+import { useEditPhoto } from './useEditPhoto';
+import { ZoomableImage } from './ZoomableImage';
+
+interface PhotoViewerProps {
+  photo: VisitPhoto;
+  /** Called with another photo of the same visit. */
+  onSelect(photo: VisitPhoto): void;
+  onDelete(): void;
+}
+
+export function PhotoViewer({ photo, onSelect, onDelete }: PhotoViewerProps): ReactElement {
+  const locale = useAppSelector(selectLocale);
+  const photos = useAppSelector(selectVisitPhotos);
+  const { startEditing, sheet } = useEditPhoto(photo);
+  const visitPhotos = filterPhotos(photos, { visitId: photo.treatmentId, zoneId: null });
+  const pair = choosePair(visitPhotos.length > 1 ? visitPhotos : photos, photo);
+
+  function selectNeighbor(step: number): void {
+    const neighbor = visitPhotos[visitPhotos.indexOf(photo) + step];
+    if (neighbor) onSelect(neighbor);
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={PHOTO_KIND_LABELS[photo.kind]}
+          action={<IconButton icon="trash-outline" label="Delete" onPress={onDelete} />}
+        />
+      }
+      footer={
+        <Row wrap gap="sm">
+          <Button
+            label="Edit"
+            icon="pricetag-outline"
+            variant="secondary"
+            onPress={startEditing}
+            style={styles.button}
+          />
+          {pair && (
+            <Button
+              label="Compare"
+              icon="swap-horizontal-outline"
+              onPress={() => openComparison(pair)}
+              style={styles.button}
+            />
+          )}
+        </Row>
+      }
+    >
+      <ZoomableImage
+        key={photo.id}
+        path={photo.fileUri}
+        label={describePhoto(photo, locale)}
+        onSwipe={selectNeighbor}
+      />
+      <Column align="center">
+        <Text variant="section" align="center">
+          {formatDate(getPhotoDate(photo), locale, 'long')}
+        </Text>
+        <Text variant="caption" tone="subtle" align="center">
+          {formatPhotoTiming(photo)} · {formatPhotoZone(photo.zoneId)}
+        </Text>
+      </Column>
+      {visitPhotos.length > 1 && (
+        <PhotoStrip
+          label="Photos of this visit"
+          photos={visitPhotos}
+          selectedId={photo.id}
+          onSelect={onSelect}
+        />
+      )}
+      {sheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});
