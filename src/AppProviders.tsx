@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { AppLockGate } from './components/appLock/AppLockGate';
 import { OnboardingGate } from './components/onboarding/OnboardingGate';
 import { AppLifecycle } from './components/shell/AppLifecycle';
 import { LaunchGate } from './components/shell/LaunchGate';
@@ -25,7 +26,8 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
 
   useEffect(() => {
     store.dispatch(launchApp());
-  }, [store]);
+    services.imagePicker.discardInterruptedPick();
+  }, [store, services]);
 
   return (
     <ServicesContext value={services}>
@@ -36,7 +38,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
               <StatusBar style="auto" />
               <AppLifecycle />
               <LaunchGate>
-                <OnboardingGate>{children}</OnboardingGate>
+                <AppLockGate>
+                  <OnboardingGate>{children}</OnboardingGate>
+                </AppLockGate>
               </LaunchGate>
             </KeyboardProvider>
           </SafeAreaProvider>
