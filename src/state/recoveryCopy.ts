@@ -13,9 +13,13 @@ export async function readRecoveryCopy(files: FileStore): Promise<LogDocument | 
 }
 
 /** A log without records has no copy. A document that would not load never replaces the copy. */
-export async function updateRecoveryCopy(files: FileStore, document: LogDocument): Promise<void> {
+export async function updateRecoveryCopy(
+  files: FileStore,
+  document: LogDocument,
+  { isValidated }: { isValidated: boolean },
+): Promise<void> {
   if (!hasRecords(document)) return files.deletePrivateFile(RECOVERY_COPY_PATH);
   const json = JSON.stringify(document);
-  if (!parseDocument(json).ok) return;
+  if (!isValidated && !parseDocument(json).ok) return;
   await files.writePrivateFile(RECOVERY_COPY_PATH, new TextEncoder().encode(json));
 }

@@ -18,13 +18,17 @@ export function startStorageListeners(startListening: StartListening): void {
 
   startListening({
     matcher: isAnyOf(documentLoaded, documentCommitted),
-    async effect(_action, { cancelActiveListeners, delay, getState, extra }) {
+    async effect(action, { cancelActiveListeners, delay, getState, extra }) {
+      function writeLatestCopy(): Promise<void> {
+        const { document } = getState();
+        const isValidated = documentLoaded.match(action) && action.payload === document;
+        return updateRecoveryCopy(extra.services.files, document, { isValidated });
+      }
+
       cancelActiveListeners();
       await delay(RECOVERY_COPY_DELAY_MS);
       // After a failure the previous copy remains, and the next change or launch retries.
-      await extra
-        .enqueueWrite(() => updateRecoveryCopy(extra.services.files, getState().document))
-        .catch(() => undefined);
+      await extra.enqueueWrite(writeLatestCopy).catch(() => undefined);
     },
   });
 }

@@ -27,8 +27,7 @@ export function BackupSheet({ flow }: { flow: BackupFlow }): ReactElement {
       {backup ? (
         <>
           <Text tone="subtle">
-            Save it somewhere other than this phone, such as your computer or a drive that only you
-            can open.
+            Save it somewhere other than this phone, such as your computer or a private drive.
           </Text>
           <Banner
             icon="lock-open-outline"
