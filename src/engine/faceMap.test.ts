@@ -1,0 +1,38 @@
+import { ZONE_IDS } from '@/types/zone';
+
+import { chooseView, FACE_DRAWINGS, findZoneAt } from './faceMap';
+import { getZone } from './zones';
+
+describe.each(['front', 'left', 'right'])('the %s view', (view) => {
+  const { zones } = FACE_DRAWINGS[view];
+
+  it('draws exactly the zones that the catalogue lists for it', () => {
+    const expectedZoneIds = ZONE_IDS.filter((zoneId) => getZone(zoneId).views.includes(view));
+
+    expect(zones.map(({ id }) => id).sort()).toEqual(expectedZoneIds.sort());
+  });
+
+  it.each(zones)('finds $id at its centre without any tolerance', ({ id, center: [x, y] }) => {
+    expect(findZoneAt(view, [view === 'left' ? 360 - x : x, y], -1)).toBe(id);
+  });
+});
+
+it('prefers the containing zone to a nearer centre', () => {
+  expect(findZoneAt('front', [114, 125], 22)).toBe('forehead');
+});
+
+it('finds the nearest centre within the tolerance', () => {
+  expect(findZoneAt('front', [67, 192], 22)).toBe('crowsFeetL');
+});
+
+it('finds nothing beyond the tolerance', () => {
+  expect(findZoneAt('front', [65, 192], 22)).toBeNull();
+});
+
+it.each([
+  [['forehead'], 'front'],
+  [['forehead', 'neckSideL'], 'left'],
+  [['underChin'], 'right'],
+])('shows %j in the %s view', (zoneIds, expectedView) => {
+  expect(chooseView(zoneIds)).toBe(expectedView);
+});

@@ -1,0 +1,58 @@
+import { buildDraft } from '../../test/buildDraft';
+import { buildTreatment, buildTreatments } from '../../test/builders';
+import { launchStore } from '../../test/launchStore';
+import { selectZoneStatuses } from './selectors';
+import { endCountdowns, saveVisit } from './visitThunks';
+
+const PREMIUM_REQUIRED = { ok: false, failure: 'premiumRequired' };
+const PROFILE_DRAFT = buildDraft({ rows: [{ zoneIds: ['underChin'] }] });
+
+it('refuses a fourth visit on free', async () => {
+  const { store } = await launchStore({ treatments: buildTreatments({ count: 3 }) });
+
+  expect(await store.dispatch(saveVisit('new', buildDraft()))).toEqual(PREMIUM_REQUIRED);
+});
+
+it('allows an edit above the free cap', async () => {
+  const treatments = buildTreatments({ count: 5 });
+  const { store } = await launchStore({ treatments });
+
+  expect(await store.dispatch(saveVisit(treatments[0].id, buildDraft()))).toEqual({ ok: true });
+});
+
+it('refuses a new profile zone on free', async () => {
+  const { store } = await launchStore();
+
+  expect(await store.dispatch(saveVisit('new', PROFILE_DRAFT))).toEqual(PREMIUM_REQUIRED);
+});
+
+it('allows a profile zone that the edited visit already has', async () => {
+  const treatments = [buildTreatment({ id: 'visit', zones: ['underChin'] })];
+  const { store } = await launchStore({ treatments });
+
+  expect(await store.dispatch(saveVisit('visit', PROFILE_DRAFT))).toEqual({ ok: true });
+});
+
+it('refuses a provider that no longer exists', async () => {
+  const { store } = await launchStore();
+
+  const result = await store.dispatch(saveVisit('new', buildDraft({ providerId: 'deleted' })));
+
+  expect(result).toEqual({ ok: false, failure: 'invalidInput' });
+});
+
+it('stores no provider that was added and then deselected', async () => {
+  const { store } = await launchStore();
+
+  await store.dispatch(saveVisit('new', buildDraft({ newProviders: [{ id: 'a', name: 'Unused' }] })));
+
+  expect(store.getState().document.providers).toEqual([]);
+});
+
+it.each(['2026-12-30', '2027-01-11'])('refuses %s as the end of a 10-day countdown', async (date) => {
+  const { store } = await launchStore({ treatments: [buildTreatment({ daysAgo: 10 })] });
+
+  const result = await store.dispatch(endCountdowns(selectZoneStatuses(store.getState()), date));
+
+  expect(result).toEqual({ ok: false, failure: 'invalidInput' });
+});
