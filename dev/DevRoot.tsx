@@ -7,6 +7,7 @@ import { createDevClock } from './devClock';
 import type { DevServices } from './devServices';
 import { readLaunchOptions } from './launchOptions';
 import { DevMenu } from './menu/DevMenu';
+import { resumeFakeSubscription } from './resumeFakeSubscription';
 import { applyScenario } from './scenarios/scenarios';
 
 declare global {
@@ -25,6 +26,7 @@ async function prepareServices(): Promise<void> {
   // The browser's file store loads its persisted files asynchronously.
   await services.files.listPrivateFiles();
   if (scenarioName) await applyScenario(scenarioName, services);
+  else await resumeFakeSubscription(services);
   await globalThis.configureDevServices?.(services);
   // The benchmark measures launch from here, so that generating sample data is not counted.
   performance.mark('servicesPrepared');
