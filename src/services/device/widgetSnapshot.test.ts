@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { deviceWidgetSnapshot } from './widgetSnapshot';
+import { excludeFromBackup } from '../../../modules/backup-exclusion';
 import { buildActiveSnapshot } from '../../../test/widgetBuilders';
 
 const mockWrittenTimelines: Record<string, object[]> = {};
@@ -18,6 +19,21 @@ jest.mock('../../../modules/android-widget', () => ({
   },
 }));
 jest.mock('./iosWidgetLayout', () => ({}));
+jest.mock('../../../modules/backup-exclusion');
+jest.mock('expo-file-system', () => ({
+  Paths: {
+    appleSharedContainers: { 'group.app.evenfall': 'file:///group' },
+    join: (...segments) => segments.join('/'),
+  },
+}));
+
+it('excludes the iOS app group’s preferences from backup', async () => {
+  await deviceWidgetSnapshot.write(buildActiveSnapshot({ premiumThrough: '2026-05-11' }));
+
+  expect(excludeFromBackup.mock.lastCall).toEqual(
+    Platform.select({ ios: ['file:///group/Library/Preferences'], android: undefined }),
+  );
+});
 
 it('writes the timeline to this platform’s widget only', async () => {
   await deviceWidgetSnapshot.write(buildActiveSnapshot({ premiumThrough: '2026-05-11' }));
