@@ -15,9 +15,7 @@ export default function LogScreen(): ReactElement {
 
   if (start === 'visitNotFound') return <NotFoundScreen />;
   if (start === 'capReached') {
-    return (
-      <Redirect href={{ pathname: '/paywall', params: { next: getLogPath(params.repeat) } }} />
-    );
+    return <Redirect href={{ pathname: '/paywall', params: { next: getLogPath(params) } }} />;
   }
   return <TreatmentForm {...start} />;
 }

@@ -21,8 +21,7 @@ export async function enterText(user, label, text) {
 }
 
 export async function toggleSwitch(label) {
-  const control = screen.getByRole('switch', { name: label });
-  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+  fireEvent.press(screen.getByRole('switch', { name: label }));
   await settleApp();
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ProfileBanner } from '@/components/faceMap/ProfileBanner';
 import { HomeActions } from '@/components/home/HomeActions';
 import { HomeHero } from '@/components/home/HomeHero';
+import { HomeReminders, ReminderNotices } from '@/components/home/HomeReminders';
 import { LogPromptCard } from '@/components/home/LogPromptCard';
 import { NextToFadeCard } from '@/components/home/NextToFadeCard';
 import { ZoneCountdowns } from '@/components/home/ZoneCountdowns';
@@ -25,16 +26,21 @@ export default function HomeScreen(): ReactElement {
         <>
           <NextToFadeCard />
           <HomeActions />
+          <ReminderNotices />
           <ZoneCountdowns />
+          <HomeReminders />
           <Text variant="caption" tone="subtle" align="center">
             {SHORT_DISCLAIMER}
           </Text>
         </>
       ) : (
-        <LogPromptCard
-          title="No treatments yet"
-          message="Log a visit and each zone gets its own countdown."
-        />
+        <>
+          <LogPromptCard
+            title="No treatments yet"
+            message="Log a visit and each zone gets its own countdown."
+          />
+          <ReminderNotices />
+        </>
       )}
     </Screen>
   );

@@ -66,7 +66,11 @@ export default function VisitScreen(): ReactElement {
       )}
       <VisitPhotos visit={visit} />
       <RowGroup>
-        <ListRow icon="repeat" title="Repeat this visit" onPress={() => logTreatment(id)} />
+        <ListRow
+          icon="repeat"
+          title="Repeat this visit"
+          onPress={() => logTreatment({ repeat: id })}
+        />
         <ListRow
           isDestructive
           icon="trash-outline"

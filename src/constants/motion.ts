@@ -5,3 +5,4 @@ export const PRESS_SPRING = { duration: 200, dampingRatio: 0.7 };
 
 export const FILL_DURATION_MS = 300;
 export const SHEET_DURATION_MS = 240;
+export const TOGGLE_DURATION_MS = 160;

@@ -1,7 +1,7 @@
-import { createDraft, type VisitDraft } from '@/engine/draft/draft';
+import { createDraft, createRow, type VisitDraft } from '@/engine/draft/draft';
 import { createEditDraft, createRepeatDraft } from '@/engine/draft/visitToDraft';
 import type { Visit } from '@/engine/visits';
-import { formatZoneList, isProfileZone } from '@/engine/zones';
+import { formatZoneList, getAreaZoneIds, isProfileZone, isZoneId } from '@/engine/zones';
 
 import {
   selectAccess,
@@ -13,14 +13,27 @@ import {
 } from './selectors';
 import type { RootState } from './store';
 
-/** The ids of the visit to edit or to repeat. */
-export type FormParams = { edit?: string; repeat?: string };
+/** The id of a visit to edit or to repeat, or of a zone to preselect. */
+export type FormParams = { edit?: string; repeat?: string; zone?: string };
 
 export interface FormStart {
   initialDraft: VisitDraft;
   /** The stored visit, when the form edits one. */
   original?: Visit;
   notice?: string;
+}
+
+function selectNewDraft(state: RootState, zone: string | undefined): VisitDraft {
+  const isZoneAllowed =
+    isZoneId(zone) && (!isProfileZone(zone) || selectAccess(state).canSelectProfileZones);
+  return {
+    ...createDraft({
+      date: selectToday(state),
+      providerId: selectVisits(state).find(({ providerId }) => providerId)?.providerId ?? null,
+      currency: selectSettings(state).currency,
+    }),
+    rows: isZoneAllowed ? [createRow({ zoneIds: getAreaZoneIds(zone) })] : [],
+  };
 }
 
 function selectRepeatStart(state: RootState, visit: Visit): FormStart {
@@ -40,7 +53,7 @@ function selectRepeatStart(state: RootState, visit: Visit): FormStart {
 
 export function selectFormStart(
   state: RootState,
-  { edit, repeat }: FormParams,
+  { edit, repeat, zone }: FormParams,
 ): FormStart | 'visitNotFound' | 'capReached' {
   const sourceId = edit ?? repeat;
   const visit = sourceId === undefined ? undefined : selectVisit(state, sourceId);
@@ -50,11 +63,5 @@ export function selectFormStart(
   }
   if (!selectAccess(state).canCreateTreatment) return 'capReached';
   if (visit) return selectRepeatStart(state, visit);
-  return {
-    initialDraft: createDraft({
-      date: selectToday(state),
-      providerId: selectVisits(state).find(({ providerId }) => providerId)?.providerId ?? null,
-      currency: selectSettings(state).currency,
-    }),
-  };
+  return { initialDraft: selectNewDraft(state, zone) };
 }

@@ -44,15 +44,20 @@ it('refuses a provider that no longer exists', async () => {
 it('stores no provider that was added and then deselected', async () => {
   const { store } = await launchStore();
 
-  await store.dispatch(saveVisit('new', buildDraft({ newProviders: [{ id: 'a', name: 'Unused' }] })));
+  await store.dispatch(
+    saveVisit('new', buildDraft({ newProviders: [{ id: 'a', name: 'Unused' }] })),
+  );
 
   expect(store.getState().document.providers).toEqual([]);
 });
 
-it.each(['2026-12-30', '2027-01-11'])('refuses %s as the end of a 10-day countdown', async (date) => {
-  const { store } = await launchStore({ treatments: [buildTreatment({ daysAgo: 10 })] });
+it.each(['2026-12-30', '2027-01-11'])(
+  'refuses %s as the end of a 10-day countdown',
+  async (date) => {
+    const { store } = await launchStore({ treatments: [buildTreatment({ daysAgo: 10 })] });
 
-  const result = await store.dispatch(endCountdowns(selectZoneStatuses(store.getState()), date));
+    const result = await store.dispatch(endCountdowns(selectZoneStatuses(store.getState()), date));
 
-  expect(result).toEqual({ ok: false, failure: 'invalidInput' });
-});
+    expect(result).toEqual({ ok: false, failure: 'invalidInput' });
+  },
+);

@@ -123,10 +123,7 @@ describe('Visit Detail', () => {
 });
 
 describe('Zone Detail', () => {
-  const treatments = [
-    buildTreatment({ daysAgo: 70 }),
-    buildTreatment({ daysAgo: 210 }),
-  ];
+  const treatments = [buildTreatment({ daysAgo: 70 }), buildTreatment({ daysAgo: 210 })];
 
   it.each(['Fading', '20 units', 'Jan 30', 'Reminder on Jan 16', '90 days', 'Jun 14, 2026'])(
     'shows "%s"',
@@ -146,6 +143,14 @@ describe('Zone Detail', () => {
     await pressButton(user, 'Glabella');
 
     expect(screen).toHavePathname('/zone/glabella');
+  });
+
+  it('preselects an untreated zone in the form', async () => {
+    const { user } = await renderApp({ url: '/zone/templeR' });
+
+    await pressButton(user, 'Log treatment');
+
+    expect(screen.getByLabelText('Temples amount')).toBeOnTheScreen();
   });
 
   it('shows a zone without records as untreated', async () => {

@@ -17,7 +17,7 @@ export function HomeActions(): ReactElement {
         label="Repeat"
         icon="repeat"
         variant="secondary"
-        onPress={() => logTreatment(lastVisitId)}
+        onPress={() => logTreatment({ repeat: lastVisitId })}
         style={styles.repeat}
       />
     </Row>

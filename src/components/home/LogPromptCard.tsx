@@ -5,14 +5,16 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
+import type { ZoneId } from '@/types/zone';
 
-export function LogPromptCard({
-  title,
-  message,
-}: {
+interface LogPromptCardProps {
   title: string;
   message: string;
-}): ReactElement {
+  /** Preselected in the form. */
+  zoneId?: ZoneId;
+}
+
+export function LogPromptCard({ title, message, zoneId }: LogPromptCardProps): ReactElement {
   const logTreatment = useLogTreatment();
   return (
     <Card>
@@ -25,7 +27,7 @@ export function LogPromptCard({
             {message}
           </Text>
         </Column>
-        <Button label="Log treatment" icon="add" onPress={logTreatment} />
+        <Button label="Log treatment" icon="add" onPress={() => logTreatment({ zone: zoneId })} />
       </Column>
     </Card>
   );

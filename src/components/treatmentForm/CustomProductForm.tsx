@@ -15,23 +15,31 @@ import { useAppSelector } from '@/state/hooks';
 import { selectLocale } from '@/state/selectors';
 import { PRODUCT_CATEGORIES, type Product, type ProductCategory } from '@/types/product';
 
+/** What the user has typed in the product sheet. The search text is the new product's name. */
+export interface ProductEntry {
+  name: string;
+  isCreating: boolean;
+  category: ProductCategory | null;
+  sizeText: string;
+}
+
 interface CustomProductFormProps {
-  initialName: string;
+  entry: ProductEntry;
+  onEntryChange(entry: ProductEntry): void;
   products: Product[];
   /** Receives the existing product when one already has the name. */
   onCreate(product: Product): void;
 }
 
 export function CustomProductForm({
-  initialName,
+  entry,
+  onEntryChange,
   products,
   onCreate,
 }: CustomProductFormProps): ReactElement {
   const { system } = useServices();
   const locale = useAppSelector(selectLocale);
-  const [name, setName] = useState(initialName);
-  const [category, setCategory] = useState<ProductCategory | null>(null);
-  const [sizeText, setSizeText] = useState('');
+  const { name, category, sizeText } = entry;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const hasSyringe = category !== null && CATEGORIES[category].unitTypes.includes('syringe');
   const nameError = getProductNameError(name);
@@ -54,7 +62,7 @@ export function CustomProductForm({
         autoCapitalize="words"
         autoCorrect={false}
         value={name}
-        onChangeText={setName}
+        onChangeText={(text) => onEntryChange({ ...entry, name: text })}
         error={isSubmitted ? nameError : null}
       />
       <RowGroup>
@@ -65,7 +73,7 @@ export function CustomProductForm({
             title={CATEGORIES[value].label}
             subtitle={`Counts down from ${CATEGORIES[value].defaultDurationDays} days by default`}
             isChecked={value === category}
-            onPress={() => setCategory(value)}
+            onPress={() => onEntryChange({ ...entry, category: value })}
           />
         ))}
       </RowGroup>
@@ -76,7 +84,7 @@ export function CustomProductForm({
           placeholder="Optional"
           inputMode="decimal"
           value={sizeText}
-          onChangeText={setSizeText}
+          onChangeText={(text) => onEntryChange({ ...entry, sizeText: text })}
           error={isSubmitted ? sizeError : null}
         />
       )}

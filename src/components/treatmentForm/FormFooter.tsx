@@ -53,4 +53,4 @@ export function FormFooter({ isSaving, errorMessage, onSave }: FormFooterProps):
   );
 }
 
-const styles = StyleSheet.create({ save: { minWidth: '40%' } });
+const styles = StyleSheet.create({ save: { minWidth: '36%' } });

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { RowGroup } from '@/components/ui/Card';
 import { ChoiceRow, ListRow } from '@/components/ui/ListRow';
@@ -13,7 +13,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectUsedProducts } from '@/state/selectors';
 import { PRODUCT_CATEGORIES, type Product } from '@/types/product';
 
-import { CustomProductForm } from './CustomProductForm';
+import { CustomProductForm, type ProductEntry } from './CustomProductForm';
 
 const RECENT_PRODUCT_COUNT = 4;
 const NO_PRODUCT = { value: 'none', label: 'Choose' };
@@ -69,22 +69,29 @@ function ProductPickers({ products, selectedId, onChoose }: ProductListProps): R
   });
 }
 
+interface ProductChooserProps extends Omit<ProductListProps, 'products'> {
+  products: ProductIndex;
+  entry: ProductEntry;
+  onEntryChange(entry: ProductEntry): void;
+}
+
 export function ProductChooser({
   products,
+  entry,
+  onEntryChange,
   ...listProps
-}: Omit<ProductListProps, 'products'> & { products: ProductIndex }): ReactElement {
+}: ProductChooserProps): ReactElement {
   const recentProducts = useAppSelector(selectUsedProducts).slice(0, RECENT_PRODUCT_COUNT);
   const sortedProducts = useMemo(() => sortProducts(products.values()), [products]);
-  const [query, setQuery] = useState('');
-  const [isCreating, setIsCreating] = useState(false);
-  const name = cleanName(query);
+  const name = cleanName(entry.name);
   const matches = name === '' ? [] : searchProducts(sortedProducts, name);
   const isNewName = name !== '' && !findByName(matches, name, (product) => product.brandName);
 
-  if (isCreating) {
+  if (entry.isCreating) {
     return (
       <CustomProductForm
-        initialName={name}
+        entry={entry}
+        onEntryChange={onEntryChange}
         products={sortedProducts}
         onCreate={listProps.onChoose}
       />
@@ -98,13 +105,17 @@ export function ProductChooser({
         icon="search"
         autoCapitalize="words"
         autoCorrect={false}
-        value={query}
-        onChangeText={setQuery}
+        value={entry.name}
+        onChangeText={(text) => onEntryChange({ ...entry, name: text })}
       />
       {matches.length > 0 && <ProductRows products={matches} {...listProps} />}
       {isNewName && (
         <RowGroup>
-          <ListRow icon="add" title={`Add “${name}”`} onPress={() => setIsCreating(true)} />
+          <ListRow
+            icon="add"
+            title={`Add “${name}”`}
+            onPress={() => onEntryChange({ ...entry, isCreating: true })}
+          />
         </RowGroup>
       )}
       {name === '' && recentProducts.length > 0 && (

@@ -6,12 +6,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { changeProduct } from '@/engine/draft/rows';
 import type { Product } from '@/types/product';
 
+import type { ProductEntry } from './CustomProductForm';
 import { useDraftForm } from './DraftForm';
 import { ProductChooser } from './ProductChooser';
 import type { RowFieldProps } from './rowFieldProps';
 import { useDraftProducts } from './useDraftProducts';
 
 const MAX_INLINE_NAME_LENGTH = 10;
+const EMPTY_ENTRY: ProductEntry = { name: '', isCreating: false, category: null, sizeText: '' };
 
 export function ProductField({
   index,
@@ -23,6 +25,7 @@ export function ProductField({
   const products = useDraftProducts();
   const product = products.get(row.productId ?? '');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [entry, setEntry] = useState(EMPTY_ENTRY);
   // A long name or a unit picker leaves no room beside the product.
   const isInline =
     !product ||
@@ -48,8 +51,20 @@ export function ProductField({
         onPress={() => setIsSheetOpen(true)}
         style={isInline ? styles.inline : styles.fullWidth}
       />
-      <Sheet isTall title="Product" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <ProductChooser products={products} selectedId={row.productId} onChoose={chooseProduct} />
+      <Sheet
+        isTall
+        title="Product"
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onClosed={() => setEntry(EMPTY_ENTRY)}
+      >
+        <ProductChooser
+          products={products}
+          entry={entry}
+          onEntryChange={setEntry}
+          selectedId={row.productId}
+          onChoose={chooseProduct}
+        />
       </Sheet>
     </>
   );

@@ -24,7 +24,7 @@ import { useDraftForm } from './DraftForm';
 import { StepSection } from './StepSection';
 import { ZoneChecklist } from './ZoneChecklist';
 
-const MAX_MAP_WIDTH = 320;
+const MAX_MAP_WIDTH = 300;
 
 function NoZoneError(): ReactNode {
   const { control } = useDraftForm();

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useColors } from '@/constants/theme';
 
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
 interface RowText {
@@ -69,22 +69,17 @@ interface SwitchRowProps extends RowText {
 }
 
 export function SwitchRow({ isOn, onChange, disabled, ...text }: SwitchRowProps): ReactElement {
-  const colors = useColors();
   return (
-    <ListRow
-      {...text}
-      accessory={
-        <Switch
-          aria-label={text.title}
-          value={isOn}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.border, true: colors.accent }}
-          thumbColor={colors.switchThumb}
-          ios_backgroundColor={colors.border}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={text.title}
+      accessibilityHint={text.subtitle}
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={() => onChange(!isOn)}
+    >
+      <ListRow {...text} accessory={<Toggle isOn={isOn} />} />
+    </Touchable>
   );
 }
 

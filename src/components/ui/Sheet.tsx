@@ -22,15 +22,17 @@ interface SheetProps extends SheetPanelProps {
   onClosed?(): void;
 }
 
-/** Its children are mounted only while it is on screen. */
+/** The app lock can unmount its children at any time, so the parent must hold typed input. */
 export function Sheet({ isOpen, onClosed, ...panelProps }: SheetProps): ReactElement {
   const isHidden = useContext(SheetsHiddenContext);
   const wasOpen = useRef(false);
-  const notifyClosed = useEffectEvent(() => onClosed?.());
+  const notifyClosed = useEffectEvent(() => {
+    // Only iOS has a dismissal event, and a hidden sheet has already been dismissed.
+    if (Platform.OS !== 'ios' || isHidden) onClosed?.();
+  });
 
-  // Only iOS has a dismissal event.
   useEffect(() => {
-    if (Platform.OS !== 'ios' && wasOpen.current && !isOpen) notifyClosed();
+    if (wasOpen.current && !isOpen) notifyClosed();
     wasOpen.current = isOpen;
   }, [isOpen]);
 

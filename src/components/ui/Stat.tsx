@@ -25,4 +25,4 @@ export function Stat({ label, value, caption }: StatProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, flexShrink: 1, minWidth: 110, gap: 2 } });
+const styles = StyleSheet.create({ stat: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 } });

@@ -15,7 +15,11 @@ export function UntreatedZone({ zoneId }: { zoneId: ZoneId }): ReactElement {
   return (
     <Screen hasHero header={<StackHeader title={getZone(zoneId).label} />}>
       <ZoneHero zoneId={zoneId} />
-      <LogPromptCard title="Untreated" message="Log a visit here and its countdown begins." />
+      <LogPromptCard
+        zoneId={zoneId}
+        title="Untreated"
+        message="Log a visit here and its countdown begins."
+      />
       <RowGroup>
         <ListRow
           icon="hourglass-outline"

@@ -40,7 +40,10 @@ describe('toggleZone', () => {
   it('gives a new row the previous row’s product but not its amount', () => {
     const rows = [{ ...createBotoxRow('forehead'), amountText: '20' }];
 
-    expect(toggleZone(rows, 'chin', FORMAT)[1]).toMatchObject({ productId: 'botox', amountText: '' });
+    expect(toggleZone(rows, 'chin', FORMAT)[1]).toMatchObject({
+      productId: 'botox',
+      amountText: '',
+    });
   });
 });
 
@@ -55,7 +58,11 @@ it('gives the remainder of a split pair to the left side', () => {
 
 describe('changeProduct', () => {
   it('also fills rows that have no product, and no others', () => {
-    const rows = [createRow({ zoneIds: ['lips'] }), createBotoxRow('chin'), createRow({ zoneIds: CHEEKS })];
+    const rows = [
+      createRow({ zoneIds: ['lips'] }),
+      createBotoxRow('chin'),
+      createRow({ zoneIds: CHEEKS }),
+    ];
 
     const productIds = changeProduct(rows, 0, PRODUCTS.get('juvederm')).map((row) => row.productId);
 
