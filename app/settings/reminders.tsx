@@ -44,7 +44,7 @@ function ReminderOptions(): ReactElement {
   return (
     <>
       <PermissionBanner />
-      <Section title="Ahead of each wear-off">
+      <Section title="Remind me">
         <LeadDaysCard />
       </Section>
       <LockScreenSection />

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { CATEGORIES } from '@/data/categories';
 import { addCalendarDays } from '@/engine/calendarDate';
 import { DURATION_RANGE, formatDayRangeError, parseDayCount } from '@/engine/dayCountInput';
@@ -74,19 +75,7 @@ export function DurationSheet({ entry, onClosed }: DurationSheetProps): ReactEle
       isOpen={isOpen}
       onClose={() => setIsOpen(false)}
       onClosed={onClosed}
-      footer={
-        <>
-          <Button label="Save" isBusy={isPending} onPress={saveDays} />
-          {overrideDays !== null && (
-            <Button
-              label={`Reset to ${formatCount(defaultDays, 'day')}`}
-              variant="plain"
-              disabled={isPending}
-              onPress={() => storeOverride(null)}
-            />
-          )}
-        </>
-      }
+      footer={<Button label="Save" isBusy={isPending} onPress={saveDays} />}
     >
       <DurationSummary entry={entry} days={days ?? storedDays} />
       <DayCountField
@@ -98,6 +87,14 @@ export function DurationSheet({ entry, onClosed }: DurationSheetProps): ReactEle
           isSubmitted && days === null ? formatDayRangeError(DURATION_RANGE, locale) : errorMessage
         }
       />
+      {overrideDays !== null && (
+        <TextButton
+          icon="refresh-outline"
+          label={`Reset to ${formatCount(defaultDays, 'day')}`}
+          disabled={isPending}
+          onPress={() => storeOverride(null)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -48,7 +48,7 @@ export function LeadDaysCard(): ReactElement {
         <Column>
           <Text variant="subtitle">{formatLeadDays(leadDays ?? reminderLeadDays)}</Text>
           <Text variant="caption" tone="subtle">
-            Arrives around 10 in the morning
+            a zone wears off, around 10 in the morning
           </Text>
         </Column>
         <DayCountField
