@@ -75,7 +75,6 @@ export function DayCountField({
           label="Days"
           keyboardType="number-pad"
           returnKeyType="done"
-          selectTextOnFocus
           value={text}
           onChangeText={onChangeText}
           onBlur={() => onEndEditing?.(text)}
