@@ -10,18 +10,6 @@ import type { AppThunk } from './store';
 
 const STORED_VALUE_ENTRY_NAME = 'stored-value.txt';
 
-/**
- * `appLockEnabled` is part of the document that failed to load, so every recovery option asks for
- * authentication unless the device has no passcode. Never rejects.
- */
-export function authorizeRecovery(): AppThunk<Promise<boolean>> {
-  return (_dispatch, _getState, { services: { authenticator } }) =>
-    authenticator
-      .isAvailable()
-      .then((isAvailable) => !isAvailable || authenticator.authenticate())
-      .catch(() => false);
-}
-
 /** Dispatch `launchApp` after this and `startFresh`. */
 export function restoreRecoveryCopy(recoveryCopy: LogDocument): CommitThunk {
   return replaceUnreadableDocument(async () => recoveryCopy);

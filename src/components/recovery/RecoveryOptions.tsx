@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { verifyOwner } from '@/components/appLock/verifyOwner';
 import { LogSummaryCard } from '@/components/backup/LogSummaryCard';
 import { RestoreSheet } from '@/components/backup/RestoreSheet';
 import { useRestoreFlow } from '@/components/backup/useRestoreFlow';
@@ -13,12 +14,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/state/hooks';
 import { launchApp } from '@/state/launch';
 import { readRecoveryCopy } from '@/state/recoveryCopy';
-import {
-  authorizeRecovery,
-  restoreRecoveryCopy,
-  shareUnreadableData,
-  startFresh,
-} from '@/state/recoveryThunks';
+import { restoreRecoveryCopy, shareUnreadableData, startFresh } from '@/state/recoveryThunks';
 import type { LogDocument } from '@/types/document';
 
 import { ReplaceLogSheet } from './ReplaceLogSheet';
@@ -29,7 +25,7 @@ const SHARING_MESSAGE =
 
 export function RecoveryOptions(): ReactElement {
   const dispatch = useAppDispatch();
-  const { files } = useServices();
+  const { authenticator, files } = useServices();
   const { accent } = useColors();
   const restoreFlow = useRestoreFlow(() => dispatch(launchApp()));
   const [recoveryCopy, setRecoveryCopy] = useState<LogDocument | null>(null);
@@ -42,9 +38,10 @@ export function RecoveryOptions(): ReactElement {
     readRecoveryCopy(files).then(setRecoveryCopy);
   }, [files]);
 
+  // `appLockEnabled` is in the document that failed to load, so every option assumes that it is on.
   async function runAuthorized(action: () => unknown): Promise<void> {
     if (isSharing || restoreFlow.isPicking) return;
-    const isAuthorized = await dispatch(authorizeRecovery());
+    const isAuthorized = await verifyOwner(authenticator);
     setErrorMessage(isAuthorized ? null : UNLOCK_MESSAGE);
     if (isAuthorized) await action();
   }
