@@ -15,6 +15,12 @@ async function openBackup(page, bytes, heading = 'Restore this backup?') {
   await waitForHeading(page, heading);
 }
 
+async function restoreBackup(page) {
+  await openBackup(page, BACKUP);
+  await pressButton(page, 'Replace my log');
+  await waitForHeading(page, 'Your log is back');
+}
+
 async function createBackup(page) {
   await pressButton(page, 'Back up now');
   await waitForHeading(page, 'Ready to save');
@@ -42,14 +48,16 @@ export const screens = [
     name: 'backup-progress',
     ...BACKUP_SCREEN,
     async prepare(page) {
+      await restoreBackup(page);
+      await pressButton(page, 'Done');
       await page.evaluate(() => {
         const { files } = globalThis.devServices;
         let readCount = 0;
         files.readPrivateFile = async () =>
-          ++readCount > 3 ? new Promise(() => {}) : new Uint8Array(1);
+          ++readCount > 2 ? new Promise(() => {}) : new Uint8Array(1);
       });
       await pressButton(page, 'Back up now');
-      await page.getByText(/^3 of/).waitFor();
+      await page.getByText(/^2 of 3/).waitFor();
     },
   },
   { name: 'backup-ready', ...BACKUP_SCREEN, prepare: createBackup },
@@ -86,11 +94,7 @@ export const screens = [
   {
     name: 'restore-done',
     ...BACKUP_SCREEN,
-    async prepare(page) {
-      await openBackup(page, BACKUP);
-      await pressButton(page, 'Replace my log');
-      await waitForHeading(page, 'Your log is back');
-    },
+    prepare: restoreBackup,
   },
   {
     name: 'restore-other-file',

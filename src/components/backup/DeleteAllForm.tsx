@@ -42,10 +42,17 @@ export function DeleteAllForm({ onDeleted }: { onDeleted(): void }): ReactElemen
 
   return (
     <Screen
-      hasTextFields
       header={<StackHeader title="Delete all data" />}
       footer={
         <>
+          <TextField
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            value={confirmation}
+            onChangeText={setConfirmation}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
           <FieldError message={errorMessage} />
           <Button
             label="Delete everything"
@@ -91,14 +98,6 @@ export function DeleteAllForm({ onDeleted }: { onDeleted(): void }): ReactElemen
           subtitle="Cancel it in your app store account."
         />
       </RowGroup>
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
     </Screen>
   );
 }

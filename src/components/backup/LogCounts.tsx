@@ -17,7 +17,7 @@ export function LogCounts({ summary }: { summary: LogSummary }): ReactElement {
     { noun: 'provider', count: summary.providerCount },
   ];
   return (
-    <Row wrap gap="sm">
+    <Row wrap gap="lg">
       {counts.map(({ noun, count }) => (
         <Column
           key={noun}

@@ -10,7 +10,7 @@ import type { ZoneAppearance } from '@/constants/faceMapStyles';
 import { SPACING } from '@/constants/layout';
 import type { FaceView, ZoneId } from '@/types/zone';
 
-const MIN_PORTRAIT_HEIGHT = 130;
+const MIN_PORTRAIT_HEIGHT = 104;
 const MAX_PORTRAIT_HEIGHT = 400;
 /** The height that the text, buttons and safe areas need at the default text size. */
 const RESERVED_HEIGHT = 510;
