@@ -1,6 +1,12 @@
 import { ZONE_IDS } from '@/types/zone';
 
-import { buildNotificationRequests, hasDistantReminder, planReminders } from './reminders';
+import {
+  buildNotificationRequests,
+  formatReminderTitle,
+  groupReminders,
+  hasDistantReminder,
+  planReminders,
+} from './reminders';
 import { buildTreatment, deriveLog, TODAY } from '../../test/builders';
 
 const FILLER = 'juvedermVoluma';
@@ -23,6 +29,7 @@ describe('planReminders', () => {
         id: 'reminder-row',
         zoneTreatmentId: 'row',
         zoneId: 'forehead',
+        alsoActiveCategory: null,
         wearOffDate: '2027-01-30',
         fireDate: '2027-01-16',
         fireAt: '2027-01-16T18:00:00.000Z',
@@ -114,6 +121,13 @@ describe('planReminders', () => {
       expect(planFor(treatments)).toMatchObject([
         { fireDate: '2027-01-21' },
         { fireDate: '2027-03-27' },
+      ]);
+    });
+
+    it('names the category of the older record in its title', () => {
+      expect(groupReminders(planFor(treatments)).map(formatReminderTitle)).toEqual([
+        'Chin (filler)',
+        'Chin',
       ]);
     });
 

@@ -43,6 +43,7 @@ export function planReminders(input: ReminderInput): Reminder[] {
   const countdowns = statuses.flatMap((status) =>
     reminderLimit === null ? [status, ...status.alsoActive] : [status],
   );
+  const currentRecordIds = new Set(statuses.map((status) => status.records[0].id));
 
   let futureCount = 0;
   return groupUpcomingCountdowns(countdowns, toCalendarDate(now)).flatMap((group) => {
@@ -54,10 +55,11 @@ export function planReminders(input: ReminderInput): Reminder[] {
       futureCount += 1;
       state = futureCount > (reminderLimit ?? Infinity) ? 'cancelled' : 'scheduled';
     }
-    return group.map(({ zoneId, records: [record] }) => ({
+    return group.map(({ zoneId, category, records: [record] }) => ({
       id: `reminder-${record.id}`,
       zoneTreatmentId: record.id,
       zoneId,
+      alsoActiveCategory: currentRecordIds.has(record.id) ? null : category,
       wearOffDate,
       fireDate,
       fireAt: fireTime.toISOString(),
@@ -75,8 +77,17 @@ export function groupReminders(reminders: readonly Reminder[]): ReminderGroup[] 
   return [...groupBy(reminders, (reminder) => reminder.fireDate).values()];
 }
 
-export function formatReminderZones(reminders: readonly ReminderSubject[]): string {
+function formatReminderZones(reminders: readonly ReminderSubject[]): string {
   return formatZoneList(reminders.map((reminder) => reminder.zoneId));
+}
+
+/** Tells two reminders of one zone apart: "Forehead, Chin (filler)". */
+export function formatReminderTitle(group: ReminderGroup): string {
+  return [...groupBy(group, (reminder) => reminder.alsoActiveCategory)]
+    .map(([category, reminders]) =>
+      category ? `${formatReminderZones(reminders)} (${category})` : formatReminderZones(reminders),
+    )
+    .join(', ');
 }
 
 export function formatLeadDays(leadDays: number): string {

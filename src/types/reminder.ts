@@ -1,4 +1,5 @@
 import type { CalendarDate } from './primitives';
+import type { ProductCategory } from './product';
 import type { ZoneId } from './zone';
 
 /** Derived from the log and the clock; never stored. */
@@ -7,6 +8,8 @@ export interface Reminder {
   /** The record that started the countdown. */
   zoneTreatmentId: string;
   zoneId: ZoneId;
+  /** Set when the zone has a more recent record of another category. */
+  alsoActiveCategory: ProductCategory | null;
   wearOffDate: CalendarDate;
   fireDate: CalendarDate;
   /** `fireDate` at the reminder hour in the device's time zone, as an ISO timestamp. */

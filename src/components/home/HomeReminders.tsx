@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { formatCount, formatShortDate } from '@/engine/format';
-import { formatReminderZones, hasDistantReminder, type ReminderGroup } from '@/engine/reminders';
+import { formatReminderTitle, hasDistantReminder, type ReminderGroup } from '@/engine/reminders';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/state/hooks';
 import { selectReminderGroups, selectReminders } from '@/state/reminderSelectors';
@@ -21,7 +21,7 @@ function ReminderRow({ group }: { group: ReminderGroup }): ReactElement {
   const today = useAppSelector(selectToday);
   const [{ zoneId, state, fireDate, wearOffDate }] = group;
   const rowProps = {
-    title: formatReminderZones(group),
+    title: formatReminderTitle(group),
     onPress: () => router.push(`/zone/${zoneId}`),
   };
 
