@@ -28,6 +28,15 @@ describe.each([
     expect([...services.files.cacheFiles.keys()]).toEqual([uri]);
   });
 
+  it('is deleted at the next launch', async () => {
+    const { store, services } = await launchPremium();
+    await store.dispatch(createExport());
+
+    await launchStore({ services });
+
+    expect(services.files.cacheFiles.size).toBe(0);
+  });
+
   it('writes nothing for a free user', async () => {
     const { store, services } = await launchPremium({ isPremium: false });
 
