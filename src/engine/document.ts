@@ -11,7 +11,7 @@ export const FALLBACK_CURRENCY = 'USD';
 
 export type DocumentFault = 'invalid' | 'newerSchema' | 'brokenReferences';
 
-export type ParseDocumentResult =
+type ParseDocumentResult =
   { ok: true; document: LogDocument } | { ok: false; fault: DocumentFault };
 
 const newerDocumentSchema = v.object({

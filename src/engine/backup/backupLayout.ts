@@ -17,7 +17,7 @@ const IGNORED_NAME_PATTERN =
   /\/$|(^|\/)(__MACOSX\/.*|\._[^/]*|\.DS_Store|Thumbs\.db|desktop\.ini)$/i;
 const ESCAPING_NAME_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
-export interface BackupLayout {
+interface BackupLayout {
   documentEntry: ZipEntry;
   /** By private-directory path. */
   imageEntries: Map<string, ZipEntry>;
