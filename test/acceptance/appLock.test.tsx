@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { buildTreatment } from '../builders';
 import { createTestServices, readStoredDocument } from '../createTestServices';
 import { changeAppState, renderApp } from '../renderApp';
-import { pressButton, toggleSwitch } from '../screenActions';
+import { enterText, pressButton, toggleSwitch } from '../screenActions';
 
 const LAUNCH_TIME_MS = Date.parse('2027-01-10T12:00:00Z');
 const LOCKED_TEXT = 'Your log is locked';
@@ -132,6 +132,17 @@ describe('on return to the foreground', () => {
 
     expect(queryHistory()).toBeOnTheScreen();
   });
+});
+
+it('keeps the log form’s draft across a lock', async () => {
+  const { user, services } = await launchApp({ url: '/log' });
+  await enterText(user, 'Notes', 'Lighter on the brows');
+  await leaveAndReturn(services, 60);
+  services.authenticator.isAccepted = true;
+
+  await pressButton(user, 'Unlock');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Lighter on the brows');
 });
 
 describe('a sheet that is open when the app locks', () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 
 import { SheetsHiddenContext } from '@/components/ui/Sheet';
@@ -27,7 +27,8 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
   const isLocked = lockStatus !== 'unlocked';
   const isHidden = isLocked || (isEnabled && !isInForeground);
 
-  useEffect(() => {
+  // A passive effect could subscribe after the launch's change to 'active', and leave the cover up.
+  useLayoutEffect(() => {
     let backgroundedAt: Date | null = null;
     // One listener sets both states, so that no render falls between the cover and the lock.
     const subscription = AppState.addEventListener('change', (nextStatus) => {
