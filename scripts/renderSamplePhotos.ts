@@ -102,7 +102,7 @@ function drawPortrait({ backdrop, creaseOpacity, blushOpacity, lipScale }: Varia
     <rect x="-20" y="-20" width="400" height="480" fill="url(#backdrop)"/>
     <rect x="100" y="415" width="160" height="40" fill="${LAYER_PAINTS.neck}"/>
     ${FRONT_GEOMETRY.layers.map((layer) => drawLayer(layer, lipScale)).join('')}
-    <path d="${BLOUSE_PATH}" fill="#F7F1E6"/>
+    <path d="${BLOUSE_PATH}" fill="#7F8C78"/>
     <g fill="#E07F6E" opacity="${blushOpacity}">
       ${drawMirrored('<ellipse cx="120" cy="240" rx="23" ry="16" filter="url(#blush)"/>')}
     </g>

@@ -1,4 +1,4 @@
-import { pressButton } from '../actions';
+import { pressButton, scrollToText } from '../actions';
 
 const createId = (kind, index) => `${kind}-${index}`.padEnd(36, '_');
 
@@ -17,7 +17,16 @@ const addPhotoFrom = (buttonName, headingText) => async (page) => {
 const deleteFirstImage = ({ files }) =>
   files.deletePrivateFile(`images/${'photo-1'.padEnd(36, '_')}.jpg`);
 
+const showVisitSection = (scenario, visitIndex) => ({
+  scenario,
+  path: `/visit/${createId('visit', visitIndex)}`,
+  prepare: (page) => scrollToText(page, 'Photos'),
+});
+
 export const screens = [
+  { name: 'photos-section', ...showVisitSection('premium', 1) },
+  { name: 'photos-section-empty', ...showVisitSection('premium', 2) },
+  { name: 'photos-section-locked', ...showVisitSection('free', 0) },
   { name: 'photos', ...timeline },
   { name: 'photos-zone', scenario: 'stress', path: '/photos?zone=forehead' },
   { name: 'photos-visit', scenario: 'premium', path: `/photos?visit=${createId('visit', 1)}` },

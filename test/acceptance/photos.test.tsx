@@ -112,6 +112,49 @@ describe('adding a photo', () => {
   });
 });
 
+describe('Visit Detail', () => {
+  it('tags the first added photo "before" and the next "after"', async () => {
+    const { user, services } = await renderApp({
+      url: '/visit/visit',
+      treatments,
+      isPremium: true,
+    });
+
+    await pressButton(user, /Add photo/);
+    await pressButton(user, 'Take photo');
+    await pressButton(user, 'Add photo');
+    await pressButton(user, 'Take photo');
+
+    expect(readStoredDocument(services).photos).toMatchObject([
+      { kind: 'before' },
+      { kind: 'after' },
+    ]);
+  });
+
+  it('links to the visit’s timeline when it has more than 4 photos', async () => {
+    const { user } = await renderApp({
+      url: '/visit/visit',
+      treatments,
+      photos: Array.from({ length: 5 }, () => buildPhoto({ treatmentId: 'visit' })),
+    });
+
+    await pressButton(user, 'See all 5 photos');
+
+    expect(screen).toHavePathnameWithParams('/photos?visit=visit');
+  });
+
+  it('opens a kept receipt without premium', async () => {
+    const { user } = await renderApp({
+      url: '/visit/visit',
+      treatments: [buildTreatment({ id: 'visit', receiptImageUri: 'images/receipt.jpg' })],
+    });
+
+    await pressButton(user, 'Receipt');
+
+    expect(screen.getByLabelText('Receipt image')).toBeOnTheScreen();
+  });
+});
+
 it('discards an interrupted pick at launch', async () => {
   const services = createTestServices();
   jest.spyOn(services.imagePicker, 'discardInterruptedPick');

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { StackHeader } from '@/components/ui/Header';
 import type { Option } from '@/components/ui/option';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Row } from '@/components/ui/Stacks';
+import { Column, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -36,14 +37,19 @@ const MODE_OPTIONS: Option<CompareMode>[] = [
 
 const SIDE_LABELS: Record<PairSide, string> = { left: 'Left photo', right: 'Right photo' };
 
-function SideBySide({ pair }: { pair: PhotoPair }): ReactElement {
+/** Of the window's width. Taller frames would crop the sides of a face. */
+const SIDE_BY_SIDE_HEIGHT_RATIO = 0.8;
+
+function SideBySide({ pair: [left, right] }: { pair: PhotoPair }): ReactElement {
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().width * SIDE_BY_SIDE_HEIGHT_RATIO;
   return (
-    <Row gap="xs" style={stageStyle}>
-      {pair.map((photo, index) => (
-        <StoredImage key={index} path={photo.fileUri} style={styles.half} />
-      ))}
-    </Row>
+    <Column justify="center" style={stageStyle}>
+      <Row gap="sm" align="stretch" style={[styles.halves, { maxHeight }]}>
+        <StoredImage path={left.fileUri} style={styles.half} />
+        <StoredImage path={right.fileUri} style={styles.half} />
+      </Row>
+    </Column>
   );
 }
 
@@ -109,8 +115,8 @@ export function PhotoComparison({ initialPair }: { initialPair: PhotoPair }): Re
 }
 
 const useStyles = createStyleHook((colors) => ({
-  // A frame narrower than this would crop the sides of a face.
-  half: { flex: 1, aspectRatio: 3 / 5, maxHeight: '100%', borderRadius: RADII.card },
+  halves: { flexGrow: 1 },
+  half: { flex: 1, borderRadius: RADII.card },
   caption: {
     flex: 1,
     paddingHorizontal: SPACING.md,

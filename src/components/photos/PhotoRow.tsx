@@ -39,10 +39,14 @@ function PhotoTile({ photo }: { photo: VisitPhoto }): ReactElement {
           <KindBadge kind={photo.kind} />
         </View>
       </View>
-      <Text variant="caption" tone="subtle" style={styles.caption}>
-        {formatPhotoTiming(photo)}
-        {photo.zoneId && ` · ${formatPhotoZone(photo.zoneId)}`}
-      </Text>
+      <View style={styles.caption}>
+        <Text variant="caption">{formatPhotoTiming(photo)}</Text>
+        {photo.zoneId && (
+          <Text variant="caption" tone="subtle">
+            {formatPhotoZone(photo.zoneId)}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }

@@ -71,7 +71,7 @@ export function VisitPhotos({ visit }: { visit: Visit }): ReactElement {
             <ListRow
               icon={canAddPhotos ? 'camera-outline' : 'lock-closed-outline'}
               title="Add photo"
-              subtitle="Before and after, kept on this phone"
+              subtitle="Before and after"
               accessory={!canAddPhotos && <Badge label="Premium" />}
               onPress={startAdding}
             />

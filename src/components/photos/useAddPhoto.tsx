@@ -48,6 +48,7 @@ export function useAddPhoto(visits: readonly Visit[], zoneId: ZoneId | null): Ad
   const store = useAppStore();
   const { commit, errorMessage } = useCommit();
   const [isOpen, setIsOpen] = useState(false);
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
   const [draft, setDraft] = useState<{ visit: Visit; tags: PhotoTags } | null>(null);
 
   function resetDraft(visit: Visit): void {
@@ -67,12 +68,13 @@ export function useAddPhoto(visits: readonly Visit[], zoneId: ZoneId | null): Ad
 
   return {
     startAdding,
-    errorBanner: errorMessage && (
+    errorBanner: isErrorVisible && errorMessage && (
       <Banner
         tone="danger"
         icon="alert-circle-outline"
         title="Photo not added"
         message={errorMessage}
+        action={{ label: 'Dismiss', onPress: () => setIsErrorVisible(false) }}
       />
     ),
     sheet: draft && (
@@ -80,9 +82,10 @@ export function useAddPhoto(visits: readonly Visit[], zoneId: ZoneId | null): Ad
         title="Add a photo"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        onPicked={(uri, takenAt) =>
-          commit(addPhoto({ uri, takenAt, treatmentId: draft.visit.id, ...draft.tags }))
-        }
+        onPicked={async (uri, takenAt) => {
+          const photo = { uri, takenAt, treatmentId: draft.visit.id, ...draft.tags };
+          setIsErrorVisible(!(await commit(addPhoto(photo))));
+        }}
       >
         {visits.length > 1 && (
           <VisitField visits={visits} visit={draft.visit} onChange={resetDraft} />
