@@ -48,7 +48,7 @@ export function getAccess(isPremium: boolean, treatmentCount: number): Access {
 }
 
 /** `grace` and `unconfirmed`: `expiresAt` has passed and the store has not confirmed a renewal. */
-export type SubscriptionStatus = 'free' | 'active' | 'grace' | 'unconfirmed';
+type SubscriptionStatus = 'free' | 'active' | 'grace' | 'unconfirmed';
 
 export function getSubscriptionStatus(
   entitlement: Entitlement | null,
