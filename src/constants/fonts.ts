@@ -1,13 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { CormorantGaramond_600SemiBold } from '@expo-google-fonts/cormorant-garamond/600SemiBold';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-
 import { FONT_FAMILIES } from './typography';
 
+/** `npm run fonts` writes these subsets. */
 export const FONT_ASSETS = {
-  [FONT_FAMILIES.serif]: CormorantGaramond_600SemiBold,
-  [FONT_FAMILIES.regular]: Inter_400Regular,
-  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
-  ...Ionicons.font,
+  [FONT_FAMILIES.serif]: require('../../assets/fonts/CormorantGaramond_600SemiBold.ttf'),
+  [FONT_FAMILIES.regular]: require('../../assets/fonts/Inter_400Regular.ttf'),
+  [FONT_FAMILIES.semibold]: require('../../assets/fonts/Inter_600SemiBold.ttf'),
+  [FONT_FAMILIES.icons]: require('../../assets/fonts/Ionicons.ttf'),
 };

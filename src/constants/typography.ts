@@ -4,6 +4,7 @@ export const FONT_FAMILIES = {
   serif: 'CormorantGaramond_600SemiBold',
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
+  icons: 'ionicons',
 } as const;
 
 const SERIF: TextStyle = { fontFamily: FONT_FAMILIES.serif, fontVariant: ['lining-nums'] };

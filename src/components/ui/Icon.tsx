@@ -1,13 +1,19 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FONT_ASSETS } from '@/constants/fonts';
 import { RADII } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { FONT_FAMILIES } from '@/constants/typography';
 
 import { getToneColor, getToneTint, type Tone } from './tone';
+import iconGlyphs from '../../../assets/fonts/iconGlyphs.json';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+/** To use an Ionicon that is not listed yet, write its name and run `npm run fonts`. */
+export type IconName = keyof typeof iconGlyphs;
+
+const Ionicons = createIconSet(iconGlyphs, FONT_FAMILIES.icons, FONT_ASSETS.ionicons);
 
 interface IconProps {
   name: IconName;
