@@ -53,3 +53,14 @@ export function createProviderInputSchema(
     ),
   });
 }
+
+/** Returns the first message of each invalid field, by field name. */
+export function validateProviderInput(
+  input: ProviderInput,
+  providers: readonly Provider[],
+  providerId: string,
+): Map<string, string> {
+  const schema = createProviderInputSchema(providers, providerId);
+  const { issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
+  return new Map(issues.map((issue) => [v.getDotPath(issue) ?? 'name', issue.message]));
+}

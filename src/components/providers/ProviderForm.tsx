@@ -1,7 +1,7 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 
+import { createResolver } from '@/components/hooks/createResolver';
 import { useCommit } from '@/components/hooks/useCommit';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -10,7 +10,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { navigateBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { createProviderInputSchema, type ProviderInput } from '@/engine/providers';
+import { validateProviderInput, type ProviderInput } from '@/engine/providers';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/state/hooks';
 import { saveProvider } from '@/state/providerThunks';
@@ -44,7 +44,7 @@ export function ProviderForm({ provider }: { provider: Provider | undefined }): 
   const [id] = useState(() => provider?.id ?? system.createId());
   const [isFinished, setIsFinished] = useState(false);
   const { control, handleSubmit, formState } = useForm<ProviderInput>({
-    resolver: valibotResolver(createProviderInputSchema(providers, id), undefined, { raw: true }),
+    resolver: createResolver((input) => validateProviderInput(input, providers, id)),
     defaultValues: {
       name: provider?.name ?? '',
       clinic: provider?.clinic ?? '',

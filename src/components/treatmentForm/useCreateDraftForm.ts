@@ -1,19 +1,12 @@
-import { toNestErrors } from '@hookform/resolvers';
 import { useMemo, useRef } from 'react';
-import { useFieldArray, useForm, type Resolver, type UseFormHandleSubmit } from 'react-hook-form';
+import { useFieldArray, useForm, type UseFormHandleSubmit } from 'react-hook-form';
 
+import { createResolver } from '@/components/hooks/createResolver';
 import type { VisitDraft } from '@/engine/draft/draft';
 import { fillLotNumbers } from '@/engine/draft/rows';
 import { validateDraft, type DraftRules } from '@/engine/draft/validateDraft';
 
 import type { DraftForm } from './DraftForm';
-
-const resolveDraft: Resolver<VisitDraft, DraftRules> = (draft, rules, options) => {
-  const messages = rules ? [...validateDraft(draft, rules)] : [];
-  if (messages.length === 0) return { values: draft, errors: {} };
-  const errors = messages.map(([path, message]) => [path, { type: 'validate', message }]);
-  return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
-};
 
 export function useCreateDraftForm(
   initialDraft: VisitDraft,
@@ -21,8 +14,7 @@ export function useCreateDraftForm(
 ): { form: DraftForm; handleSubmit: UseFormHandleSubmit<VisitDraft> } {
   const { control, getValues, setValue, trigger, clearErrors, handleSubmit } = useForm({
     defaultValues: initialDraft,
-    resolver: resolveDraft,
-    context: rules,
+    resolver: createResolver((draft: VisitDraft) => validateDraft(draft, rules)),
     mode: 'onTouched',
   });
   const { replace: replaceRows } = useFieldArray({ control, name: 'rows' });
