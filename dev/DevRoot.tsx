@@ -23,13 +23,14 @@ const services = createDevServices(clock, scenarioName === null);
 globalThis.devServices = services;
 
 async function prepareServices(): Promise<void> {
+  const startTime = performance.now();
   // The browser's file store loads its persisted files asynchronously.
   await services.files.listPrivateFiles();
   if (scenarioName) await applyScenario(scenarioName, services);
   else await resumeFakeSubscription(services);
   await globalThis.configureDevServices?.(services);
-  // The benchmark measures launch from here, so that generating sample data is not counted.
-  performance.mark('servicesPrepared');
+  // The benchmark subtracts this from the launch time.
+  performance.measure('prepareServices', { start: startTime });
 }
 
 export function DevRoot(): ReactNode {
