@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { AppRoot } from '@/AppRoot';
+import { ThemeProvider } from '@/components/ui/ThemeProvider';
 
 import { createDevServices } from './createDevServices';
 import { createDevClock } from './devClock';
@@ -43,9 +44,9 @@ export function DevRoot(): ReactNode {
 
   if (launchCount === 0) return null;
   return (
-    <>
+    <ThemeProvider>
       <AppRoot key={launchCount} services={services} />
       {isMenuVisible && <DevMenu services={services} clock={clock} onRelaunch={relaunchApp} />}
-    </>
+    </ThemeProvider>
   );
 }

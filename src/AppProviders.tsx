@@ -9,6 +9,7 @@ import { AppLockGate } from './components/appLock/AppLockGate';
 import { OnboardingGate } from './components/onboarding/OnboardingGate';
 import { AppLifecycle } from './components/shell/AppLifecycle';
 import { LaunchGate } from './components/shell/LaunchGate';
+import { ThemeProvider } from './components/ui/ThemeProvider';
 import { useColors } from './constants/theme';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
@@ -20,9 +21,13 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
+function RootView({ children }: { children: ReactNode }): ReactElement {
+  const style = { flex: 1, backgroundColor: useColors().background };
+  return <GestureHandlerRootView style={style}>{children}</GestureHandlerRootView>;
+}
+
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   const [store] = useState(() => createAppStore(services));
-  const { background } = useColors();
 
   useEffect(() => {
     store.dispatch(launchApp());
@@ -32,19 +37,21 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider preload={false}>
-              <StatusBar style="auto" />
-              <AppLifecycle />
-              <LaunchGate>
-                <AppLockGate>
-                  <OnboardingGate>{children}</OnboardingGate>
-                </AppLockGate>
-              </LaunchGate>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <ThemeProvider>
+          <RootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider preload={false}>
+                <StatusBar style="auto" />
+                <AppLifecycle />
+                <LaunchGate>
+                  <AppLockGate>
+                    <OnboardingGate>{children}</OnboardingGate>
+                  </AppLockGate>
+                </LaunchGate>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </RootView>
+        </ThemeProvider>
       </Provider>
     </ServicesContext>
   );

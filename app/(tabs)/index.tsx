@@ -7,6 +7,7 @@ import { HomeReminders, ReminderNotices } from '@/components/home/HomeReminders'
 import { LogPromptCard } from '@/components/home/LogPromptCard';
 import { NextToFadeCard } from '@/components/home/NextToFadeCard';
 import { ZoneCountdowns } from '@/components/home/ZoneCountdowns';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SHORT_DISCLAIMER } from '@/constants/disclaimer';
@@ -27,11 +28,13 @@ export default function HomeScreen(): ReactElement {
           <NextToFadeCard />
           <HomeActions />
           <ReminderNotices />
-          <ZoneCountdowns />
-          <HomeReminders />
-          <Text variant="caption" tone="subtle" align="center">
-            {SHORT_DISCLAIMER}
-          </Text>
+          <Deferred>
+            <ZoneCountdowns />
+            <HomeReminders />
+            <Text variant="caption" tone="subtle" align="center">
+              {SHORT_DISCLAIMER}
+            </Text>
+          </Deferred>
         </>
       ) : (
         <>

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { Deferred } from '@/components/ui/Deferred';
 import { StackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -30,10 +31,12 @@ export default function ZoneScreen(): ReactElement {
       <ZoneActions status={status} />
       <OtherCountdowns status={status} />
       <RelatedZones status={status} />
-      <ZoneHistory zoneId={id} />
-      <Text variant="caption" tone="subtle" align="center">
-        {SHORT_DISCLAIMER}
-      </Text>
+      <Deferred>
+        <ZoneHistory zoneId={id} />
+        <Text variant="caption" tone="subtle" align="center">
+          {SHORT_DISCLAIMER}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

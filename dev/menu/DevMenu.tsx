@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -45,32 +46,43 @@ export function DevMenu({ services, clock, onRelaunch }: DevMenuProps): ReactEle
           <Icon name="construct" size={12} tone="onAccent" />
         </View>
       </Touchable>
-      <Sheet
-        isTall
-        title="Dev menu"
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        footer={
-          <Button variant="secondary" icon="reload" label="Relaunch app" onPress={relaunchApp} />
-        }
-      >
-        <SegmentedControl
-          label="Panel"
-          options={PANEL_OPTIONS}
-          value={panel}
-          onChange={(value) => setPanel(value)}
-          style={styles.panelControl}
-        />
-        {panel === 'scenarios' && <ScenarioPanel services={services} onRelaunch={relaunchApp} />}
-        {panel === 'billing' && <BillingPanel billing={services.billing} />}
-        {panel === 'device' && (
-          <DevicePanel
-            clock={clock}
-            receiptReader={services.receiptReader}
-            onRelaunch={relaunchApp}
-          />
-        )}
-      </Sheet>
+      <View style={styles.sheetHost}>
+        <KeyboardProvider enabled={false} preload={false}>
+          <Sheet
+            isTall
+            title="Dev menu"
+            isOpen={isOpen}
+            onClose={() => setIsOpen(false)}
+            footer={
+              <Button
+                variant="secondary"
+                icon="reload"
+                label="Relaunch app"
+                onPress={relaunchApp}
+              />
+            }
+          >
+            <SegmentedControl
+              label="Panel"
+              options={PANEL_OPTIONS}
+              value={panel}
+              onChange={(value) => setPanel(value)}
+              style={styles.panelControl}
+            />
+            {panel === 'scenarios' && (
+              <ScenarioPanel services={services} onRelaunch={relaunchApp} />
+            )}
+            {panel === 'billing' && <BillingPanel billing={services.billing} />}
+            {panel === 'device' && (
+              <DevicePanel
+                clock={clock}
+                receiptReader={services.receiptReader}
+                onRelaunch={relaunchApp}
+              />
+            )}
+          </Sheet>
+        </KeyboardProvider>
+      </View>
     </SafeAreaProvider>
   );
 }
@@ -78,6 +90,8 @@ export function DevMenu({ services, clock, onRelaunch }: DevMenuProps): ReactEle
 const useStyles = createStyleHook((colors) => ({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   // Only as wide as the screen gutter, so that it covers none of the app's controls.
+  // KeyboardProvider fills its parent, and would otherwise intercept the app's touches.
+  sheetHost: { width: 0, height: 0 },
   target: {
     position: 'absolute',
     top: '20%',

@@ -24,7 +24,7 @@ export const PRIVACY_SECTIONS = [
     title: 'Reminders and widgets',
     paragraphs: [
       'Reminders are scheduled on this phone. They name no zone unless you turn that on.',
-      'With Premium, Evenfall gives its widgets your upcoming zones and their dates. On iPhone, iOS may include that short list in an iCloud backup. While app lock is on, the list has no zone names.',
+      'With Premium, Evenfall gives its widgets your upcoming zones and their dates. That short list is kept on this phone and marked to be left out of cloud backups. While app lock is on, the list has no zone names.',
     ],
   },
   {

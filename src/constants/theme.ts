@@ -1,9 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PALETTES, type ColorScheme, type Palette } from './colors';
 
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
 export function useScheme(): ColorScheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(ColorSchemeContext);
 }
 
 export function useColors(): Palette {

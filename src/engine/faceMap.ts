@@ -2,6 +2,7 @@ import { FACE_WIDTH, FRONT_GEOMETRY, RIGHT_GEOMETRY } from '@/data/faceGeometry'
 import type { FaceGeometry, FaceLayer, Point, ZoneShape } from '@/types/faceGeometry';
 import type { FaceView, ZoneId } from '@/types/zone';
 
+import { groupBy } from './collections';
 import { getZone } from './zones';
 
 const SAMPLES_PER_CURVE = 8;
@@ -38,6 +39,28 @@ export const FACE_DRAWINGS: Record<FaceView, FaceDrawing> = {
       id: getZone(shape.id).oppositeZoneId ?? shape.id,
     })),
   },
+};
+
+/** Joins the filled lines of each role into one path. Keeps only the lips' shade and the outline's stroke. */
+function simplifyDrawing(drawing: FaceDrawing): FaceDrawing {
+  const filledLines = drawing.lineLayers.filter((layer) => layer.strokeWidth === undefined);
+  const mergedLines = [...groupBy(filledLines, (layer) => layer.role)].map(([role, layers]) => ({
+    id: role,
+    role,
+    d: layers.map((layer) => layer.d).join(''),
+  }));
+  return {
+    ...drawing,
+    baseLayers: drawing.baseLayers.filter(({ id, role }) => role !== 'shade' || id === 'lipTint'),
+    lineLayers: [...mergedLines, ...drawing.lineLayers.filter(({ id }) => id === 'contour')],
+  };
+}
+
+/** Each path is a native view, so list thumbnails use a quarter as many. */
+export const THUMBNAIL_DRAWINGS: Record<FaceView, FaceDrawing> = {
+  front: simplifyDrawing(FACE_DRAWINGS.front),
+  right: simplifyDrawing(FACE_DRAWINGS.right),
+  left: simplifyDrawing(FACE_DRAWINGS.left),
 };
 
 function evaluateCubic(coordinates: number[], offset: number, t: number): number {

@@ -2,6 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ProgressOptions } from '@/engine/backup/backupArchive';
 
+/** Rendering after every image would take longer than copying it. */
+const MIN_UPDATE_INTERVAL_MS = 200;
+
 export interface Progress {
   doneCount: number;
   totalCount: number;
@@ -27,9 +30,14 @@ export function useProgress(): ProgressTracker {
     startOperation() {
       controller.current = new AbortController();
       setProgress(null);
+      let lastUpdateTime = -Infinity;
       return {
         signal: controller.current.signal,
-        onProgress: (doneCount, totalCount) => setProgress({ doneCount, totalCount }),
+        onProgress(doneCount, totalCount) {
+          if (performance.now() - lastUpdateTime < MIN_UPDATE_INTERVAL_MS) return;
+          lastUpdateTime = performance.now();
+          setProgress({ doneCount, totalCount });
+        },
       };
     },
     cancelOperation: () => controller.current?.abort(),

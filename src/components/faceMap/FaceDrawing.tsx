@@ -4,11 +4,17 @@ import Svg, { Circle, Defs, G, Path, Pattern } from 'react-native-svg';
 import { FACE_MAP_STYLES, HATCH_TILE, type ZoneAppearance } from '@/constants/faceMapStyles';
 import { useColors, useScheme } from '@/constants/theme';
 import { FACE_HEIGHT, FACE_WIDTH } from '@/data/faceGeometry';
-import { FACE_DRAWINGS } from '@/engine/faceMap';
+import { FACE_DRAWINGS, THUMBNAIL_DRAWINGS } from '@/engine/faceMap';
 import type { FaceLayer } from '@/types/faceGeometry';
 import type { FaceView, ZoneId } from '@/types/zone';
 
 const FULL_VIEW_BOX = `0 0 ${FACE_WIDTH} ${FACE_HEIGHT}`;
+
+const THUMBNAIL_VIEW_BOXES: Record<FaceView, string> = {
+  front: '37 52 286 338',
+  right: '70 52 286 338',
+  left: '4 52 286 338',
+};
 
 const Layers = memo(function Layers({ layers }: { layers: FaceLayer[] }): ReactElement[] {
   const { roles } = FACE_MAP_STYLES[useScheme()];
@@ -57,7 +63,8 @@ export interface FaceDrawingProps {
   /** For zones that `appearances` omits. Without it they are not drawn. */
   defaultAppearance?: ZoneAppearance;
   hasHalo?: boolean;
-  viewBox?: string;
+  /** Draws the simplified artwork, cropped to the face. */
+  isThumbnail?: boolean;
 }
 
 /** The artwork with its zones, scaled to fill its parent. */
@@ -66,11 +73,14 @@ export function FaceDrawing({
   appearances,
   defaultAppearance,
   hasHalo = false,
-  viewBox = FULL_VIEW_BOX,
+  isThumbnail = false,
 }: FaceDrawingProps): ReactElement {
   const { halo } = useColors();
   const hatchId = useId();
-  const { transform, baseLayers, zones, lineLayers } = FACE_DRAWINGS[view];
+  const { transform, baseLayers, zones, lineLayers } = (
+    isThumbnail ? THUMBNAIL_DRAWINGS : FACE_DRAWINGS
+  )[view];
+  const viewBox = isThumbnail ? THUMBNAIL_VIEW_BOXES[view] : FULL_VIEW_BOX;
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox={viewBox}>
       {[...appearances.values()].includes('fading') && <HatchPattern id={hatchId} />}

@@ -18,7 +18,7 @@ const VIEW_LABELS: Record<FaceView, string> = {
   right: 'Face map, right profile',
 };
 
-interface FaceMapProps extends Omit<FaceDrawingProps, 'viewBox'> {
+interface FaceMapProps extends Omit<FaceDrawingProps, 'isThumbnail'> {
   width: number;
   onZonePress(zoneId: ZoneId): void;
 }

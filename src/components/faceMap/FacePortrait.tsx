@@ -9,7 +9,7 @@ import { FaceDrawing, type FaceDrawingProps } from './FaceDrawing';
 export function FacePortrait({
   height,
   ...drawingProps
-}: Omit<FaceDrawingProps, 'viewBox'> & { height: number }): ReactElement {
+}: Omit<FaceDrawingProps, 'isThumbnail'> & { height: number }): ReactElement {
   return (
     <View style={{ height, width: (height * FACE_WIDTH) / FACE_HEIGHT }}>
       <FaceDrawing {...drawingProps} />

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { Divider } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
@@ -81,13 +82,15 @@ export function Breakdowns({ visits, records, currency }: BreakdownsProps): Reac
   return (
     <>
       <SpendSection title="By brand" groups={brands} currency={currency} />
-      <SpendSection title="By zone" groups={zones} currency={currency} getNote={getSidesNote} />
-      <ListSection
-        title="Units per zone"
-        items={amounts}
-        renderItem={renderZoneAmounts}
-        footnote="Each product is counted separately, because units differ between brands."
-      />
+      <Deferred>
+        <SpendSection title="By zone" groups={zones} currency={currency} getNote={getSidesNote} />
+        <ListSection
+          title="Units per zone"
+          items={amounts}
+          renderItem={renderZoneAmounts}
+          footnote="Each product is counted separately, because units differ between brands."
+        />
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ const PRICE_MODE_OPTIONS: Option<PriceMode>[] = [
   { value: 'total', label: 'One total' },
 ];
 
-function CurrencyChip(): ReactElement {
+const CurrencyChip = memo(function CurrencyChip(): ReactElement {
   const { updateDraft } = useDraftForm();
   const { currency, locale } = useNumberFormat();
   return (
@@ -36,7 +36,7 @@ function CurrencyChip(): ReactElement {
       onChange={(value) => updateDraft((draft) => changeCurrency(draft, value, locale))}
     />
   );
-}
+});
 
 function TouchUpSwitch(): ReactElement {
   const { control } = useDraftForm();
@@ -51,14 +51,14 @@ function TouchUpSwitch(): ReactElement {
   );
 }
 
-const currencyChip = <CurrencyChip />;
-
 interface DetailsStepProps {
   /** Reports a row's offset within the card of rows. */
   onRowLayout(rowIndex: number, offset: number): void;
 }
 
-export function DetailsStep({ onRowLayout }: DetailsStepProps): ReactElement {
+export const DetailsStep = memo(function DetailsStep({
+  onRowLayout,
+}: DetailsStepProps): ReactElement {
   const { control, updateDraft } = useDraftForm();
   const [priceMode, receiptUri] = useWatch({ control, name: ['priceMode', 'receiptUri'] });
   const rowZoneKeys = useWatch({
@@ -68,7 +68,7 @@ export function DetailsStep({ onRowLayout }: DetailsStepProps): ReactElement {
   });
 
   return (
-    <StepSection stepNumber={3} title="What you had" action={currencyChip}>
+    <StepSection stepNumber={3} title="What you had" action={<CurrencyChip />}>
       <SegmentedControl
         isSunken
         label="Pricing"
@@ -106,4 +106,4 @@ export function DetailsStep({ onRowLayout }: DetailsStepProps): ReactElement {
       </RowGroup>
     </StepSection>
   );
-}
+});

@@ -20,9 +20,9 @@ import { saveVisit } from '@/state/visitThunks';
 
 import { DetailsStep } from './DetailsStep';
 import { DraftFormContext, useDraftForm } from './DraftForm';
+import { createErrorScroller } from './errorScroller';
 import { FormFooter } from './FormFooter';
 import { useCreateDraftForm } from './useCreateDraftForm';
-import { useScrollToError } from './useScrollToError';
 import { VisitStep } from './VisitStep';
 import { ZonesStep } from './ZonesStep';
 
@@ -45,7 +45,7 @@ export function TreatmentForm({ initialDraft, original, notice }: FormStart): Re
   const [isSaved, setIsSaved] = useState(false);
   const { form, handleSubmit } = useCreateDraftForm(initialDraft, { locale, maxDate });
   const { commit, isPending, errorMessage } = useCommit();
-  const { scrollRef, scrollToError, ...layouts } = useScrollToError();
+  const [{ scrollRef, scrollToError, ...layouts }] = useState(createErrorScroller);
 
   // Navigates after the render in which the guard was released.
   useEffect(() => {

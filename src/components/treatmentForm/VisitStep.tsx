@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -39,7 +39,10 @@ interface VisitStepProps {
   canScan: boolean;
 }
 
-export function VisitStep({ maxDate, canScan }: VisitStepProps): ReactElement {
+export const VisitStep = memo(function VisitStep({
+  maxDate,
+  canScan,
+}: VisitStepProps): ReactElement {
   const { control } = useDraftForm();
   const locale = useAppSelector(selectLocale);
   const today = useAppSelector(selectToday);
@@ -73,7 +76,7 @@ export function VisitStep({ maxDate, canScan }: VisitStepProps): ReactElement {
       </Column>
     </StepSection>
   );
-}
+});
 
 const styles = StyleSheet.create({
   date: { flexGrow: 1, minWidth: 130, maxWidth: '100%' },

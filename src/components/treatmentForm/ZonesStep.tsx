@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -33,7 +33,7 @@ function NoZoneError(): ReactNode {
   return <FieldError message={isSubmitted && !hasRows ? NO_ZONE_MESSAGE : null} />;
 }
 
-export function ZonesStep(): ReactElement {
+export const ZonesStep = memo(function ZonesStep(): ReactElement {
   const { control, updateDraft } = useDraftForm();
   const selectedZoneIds = useWatch({ control, name: 'rows', compute: listSelectedZoneIds });
   const canSelectProfile = useAppSelector((state) => selectAccess(state).canSelectProfileZones);
@@ -96,7 +96,7 @@ export function ZonesStep(): ReactElement {
       </Sheet>
     </StepSection>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, paddingBottom: SPACING.sm, gap: SPACING.sm },

@@ -1,11 +1,11 @@
-import { useRef, type RefObject } from 'react';
+import { createRef, type RefObject } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { VisitDraft } from '@/engine/draft/draft';
 
-interface ScrollToError {
+interface ErrorScroller {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   recordZonesLayout(event: LayoutChangeEvent): void;
   recordDetailsLayout(event: LayoutChangeEvent): void;
@@ -13,12 +13,13 @@ interface ScrollToError {
   scrollToError(errors: FieldErrors<VisitDraft>): void;
 }
 
-export function useScrollToError(): ScrollToError {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const offsets = useRef({ zones: 0, details: 0, rows: new Map<number, number>() });
+/** Records where the steps and rows are, to scroll to the first one that has an error. */
+export function createErrorScroller(): ErrorScroller {
+  const scrollRef = createRef<KeyboardAwareScrollViewRef>();
+  const offsets = { zones: 0, details: 0, rows: new Map<number, number>() };
 
   function getErrorOffset(errors: FieldErrors<VisitDraft>): number {
-    const { zones, details, rows } = offsets.current;
+    const { zones, details, rows } = offsets;
     if (errors.date || errors.notes) return 0;
     const rowIndex = Array.isArray(errors.rows) ? errors.rows.findIndex(Boolean) : -1;
     if (errors.rows && rowIndex === -1) return zones;
@@ -30,13 +31,13 @@ export function useScrollToError(): ScrollToError {
   return {
     scrollRef,
     recordZonesLayout(event) {
-      offsets.current.zones = event.nativeEvent.layout.y;
+      offsets.zones = event.nativeEvent.layout.y;
     },
     recordDetailsLayout(event) {
-      offsets.current.details = event.nativeEvent.layout.y;
+      offsets.details = event.nativeEvent.layout.y;
     },
     recordRowOffset(rowIndex, offset) {
-      offsets.current.rows.set(rowIndex, offset);
+      offsets.rows.set(rowIndex, offset);
     },
     scrollToError: (errors) => scrollRef.current?.scrollTo({ y: getErrorOffset(errors) }),
   };
