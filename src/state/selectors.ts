@@ -16,7 +16,7 @@ export const selectToday = (state: RootState): CalendarDate => state.clock.today
 export const selectLocale = (state: RootState): string => state.clock.locale.languageTag;
 export const selectSettings = (state: RootState): Settings => state.document.settings;
 export const selectProviders = (state: RootState): Provider[] => state.document.providers;
-export const selectPhotos = (state: RootState): Photo[] => state.document.photos;
+const selectPhotos = (state: RootState): Photo[] => state.document.photos;
 export const selectOverrides = (state: RootState): DurationOverride[] =>
   state.document.durationOverrides;
 export const selectTreatmentCount = (state: RootState): number => state.document.treatments.length;
