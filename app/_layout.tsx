@@ -1,8 +1,8 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useNotificationTaps } from '@/components/reminders/useNotificationTaps';
-import { useColors } from '@/constants/theme';
+import { useColors, useScheme } from '@/constants/theme';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 
@@ -14,14 +14,17 @@ const SLIDE_UP_ROUTES = ['log', 'paywall'];
 
 export default function RootLayout(): ReactElement {
   const { background } = useColors();
+  // The navigators paint the theme's background behind their screens during transitions.
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   useNotificationTaps();
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        contentStyle: { backgroundColor: background },
-        animation: SLIDE_UP_ROUTES.includes(route.name) ? 'slide_from_bottom' : 'default',
-      })}
-    />
+    <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: SLIDE_UP_ROUTES.includes(route.name) ? 'slide_from_bottom' : 'default',
+        })}
+      />
+    </ThemeProvider>
   );
 }

@@ -54,10 +54,10 @@ export const screens = [
         const { files } = globalThis.devServices;
         let readCount = 0;
         files.readPrivateFile = async () =>
-          ++readCount > 2 ? new Promise(() => {}) : new Uint8Array(1);
+          ++readCount > 1 ? new Promise(() => {}) : new Uint8Array(1);
       });
       await pressButton(page, 'Back up now');
-      await page.getByText(/^2 of 3/).waitFor();
+      await page.getByText(/^1 of 3/).waitFor();
     },
   },
   { name: 'backup-ready', ...BACKUP_SCREEN, prepare: createBackup },

@@ -276,11 +276,11 @@ describe('the compare view', () => {
   it('lets a screen reader move the divider', async () => {
     await openComparison();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: '60% left photo, 40% right photo',
     });
   });
@@ -290,7 +290,7 @@ describe('the compare view', () => {
 
     await pressRadio(user, 'Side by side');
 
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   it('replaces the selected side with a photo from the strip', async () => {

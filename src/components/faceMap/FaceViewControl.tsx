@@ -14,6 +14,7 @@ interface FaceViewControlProps {
   value: FaceView;
   onChange(view: FaceView): void;
   isSunken?: boolean;
+  isCompact?: boolean;
 }
 
 export function FaceViewControl(props: FaceViewControlProps): ReactElement {

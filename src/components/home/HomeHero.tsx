@@ -36,7 +36,7 @@ export function HomeHero({ view, onViewChange }: HomeHeroProps): ReactElement {
       <Column style={styles.header}>
         <TabHeader
           title="Evenfall"
-          action={<FaceViewControl isSunken value={view} onChange={onViewChange} />}
+          action={<FaceViewControl isSunken isCompact value={view} onChange={onViewChange} />}
         />
       </Column>
       <Column gap="sm" style={styles.content}>

@@ -69,6 +69,8 @@ export function PeriodInsights({
           variant={totalText.length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          // iOS does not scale a fixed line height, and can then shrink the text to 4 points.
+          style={{ lineHeight: undefined }}
         >
           {totalText}
         </Text>

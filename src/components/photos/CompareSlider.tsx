@@ -58,7 +58,8 @@ export function CompareSlider({ pair: [left, right] }: { pair: PhotoPair }): Rea
     <GestureDetector gesture={dragGesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS maps only this name, not `role="slider"`, to its adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Divider between the photos"
         aria-valuemin={0}
         aria-valuemax={100}

@@ -1,5 +1,4 @@
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 
@@ -32,12 +31,5 @@ const BANNERS: Record<BillingOutcome, ComponentProps<typeof Banner>> = {
 };
 
 export function OutcomeBanner({ outcome }: { outcome: BillingOutcome }): ReactElement {
-  const banner = BANNERS[outcome];
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(banner.message);
-  }, [banner]);
-
-  return <Banner {...banner} />;
+  return <Banner isAnnounced {...BANNERS[outcome]} />;
 }

@@ -18,5 +18,5 @@ export function Badge({ label, tone = 'accent' }: { label: string; tone?: Tone }
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADII.pill, paddingHorizontal: 10, paddingVertical: 4, maxWidth: '100%' },
+  badge: { borderRadius: RADII.input, paddingHorizontal: 10, paddingVertical: 4, maxWidth: '100%' },
 });

@@ -9,12 +9,15 @@ import { Column, Row } from './Stacks';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { getToneTint } from './tone';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon?: IconName;
   title?: string;
   message: string;
   tone?: 'accent' | 'fresh' | 'fading' | 'danger';
+  /** Read aloud on appearing. A `danger` banner always is. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress(): void };
 }
 
@@ -23,9 +26,11 @@ export function Banner({
   title,
   message,
   tone = 'accent',
+  isAnnounced = tone === 'danger',
   action,
 }: BannerProps): ReactElement {
   const backgroundColor = getToneTint(tone, useColors());
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <Row
       gap="md"

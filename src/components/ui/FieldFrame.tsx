@@ -5,8 +5,8 @@ import { RADII, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stacks';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -53,7 +53,7 @@ export function FieldFrame({
         {isHighlighted && <Icon name="scan-outline" size={12} tone="fading" />}
       </View>
       <View style={styles.valueRow}>
-        <Column fill>{children}</Column>
+        {children}
         {icon && <Icon name={icon} size={17} tone="subtle" />}
       </View>
     </View>
@@ -61,6 +61,7 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" tone="danger">
@@ -81,7 +82,13 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  // In Yoga, a value with `flex: 1` adds nothing to the width of a content-sized field.
+  valueRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   onCard: { backgroundColor: colors.background },
   highlighted: { backgroundColor: colors.fading.tint, borderColor: colors.fading.graphic },
   focused: { borderColor: colors.accent },

@@ -20,6 +20,8 @@ export interface PickerProps<Value extends string> {
 interface PickerTriggerProps<Value extends string> extends PickerProps<Value> {
   /** What the closed picker looks like. */
   children: ReactNode;
+  /** Lets `children` fill a stretched trigger. In Yoga it would also stretch a content-sized one. */
+  canStretch?: boolean;
 }
 
 export function getOptionLabel(options: readonly Option[], value: string): string {
@@ -89,11 +91,12 @@ function DialogPickerTrigger<Value extends string>({
   value,
   onChange,
   style,
+  canStretch = false,
   children,
 }: PickerTriggerProps<Value>): ReactElement {
   return (
     <View style={style}>
-      <View aria-hidden style={styles.content}>
+      <View aria-hidden style={canStretch && styles.stretched}>
         {children}
       </View>
       <Picker
@@ -113,7 +116,7 @@ function DialogPickerTrigger<Value extends string>({
 export const PickerTrigger = Platform.OS === 'ios' ? WheelPickerTrigger : DialogPickerTrigger;
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  stretched: { flexGrow: 1 },
   // The native control receives the touch. TalkBack skips a view whose opacity is exactly 0.
   overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 },
 });

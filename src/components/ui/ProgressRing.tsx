@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 
 import { useFillAnimation } from './useFillAnimation';
 
@@ -14,7 +15,7 @@ const STROKE_WIDTH = 4;
 interface ProgressRingProps {
   /** From 0 to 1. */
   ratio: number;
-  /** The diameter at the default text size. The ring grows with its content. */
+  /** The diameter at the default text size. The ring grows with the text. */
   size: number;
   color: string;
   trackColor: string;
@@ -28,6 +29,9 @@ export function ProgressRing({
   trackColor,
   children,
 }: ProgressRingProps): ReactElement {
+  // In a row, Yoga derives the height from `aspectRatio` and clips taller content.
+  const fontScale = Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_FONT_SCALE);
+  const diameter = (size - 2 * SPACING.sm) * fontScale + 2 * SPACING.sm;
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
@@ -38,7 +42,7 @@ export function ProgressRing({
   }));
 
   return (
-    <View style={[styles.ring, { minWidth: size, minHeight: size }]}>
+    <View style={[styles.ring, { minWidth: diameter, minHeight: diameter }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
           <Circle {...circle} stroke={trackColor} />

@@ -15,6 +15,8 @@ interface SegmentedControlProps<Value extends string> {
   onChange(value: Value): void;
   /** A darker track, for use on the hero. */
   isSunken?: boolean;
+  /** Sizes the track to its labels. In Yoga, growing segments widen it to the whole row. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   isSunken = false,
+  isCompact = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -41,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -67,7 +70,8 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   sunken: { backgroundColor: colors.surfaceSunken },
-  target: { flexGrow: 1, padding: SPACING.xs },
+  target: { padding: SPACING.xs },
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -13,6 +13,7 @@ export function SelectField<Value extends string>({
 }: PickerProps<Value> & FieldProps): ReactElement {
   return (
     <PickerTrigger
+      canStretch
       label={fieldProps.accessibilityLabel ?? fieldProps.label}
       options={options}
       value={value}

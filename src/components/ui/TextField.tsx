@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
   // `lineHeight` misaligns the text of an iOS input. The frame shows focus in place of an outline.
   input: {
+    flex: 1,
+    minWidth: 0,
     fontFamily: TYPOGRAPHY.input.fontFamily,
     fontSize: TYPOGRAPHY.input.fontSize,
     minHeight: TYPOGRAPHY.input.lineHeight,

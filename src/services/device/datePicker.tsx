@@ -26,7 +26,13 @@ function toNativeProps({ value, minDate, maxDate, onChange }: DatePickerProps): 
 function IosCalendar(props: DatePickerProps): ReactElement {
   const { accent } = useColors();
   return (
-    <DateTimePicker mode="date" display="inline" accentColor={accent} {...toNativeProps(props)} />
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      accentColor={accent}
+      style={{ alignSelf: 'center' }}
+      {...toNativeProps(props)}
+    />
   );
 }
 
