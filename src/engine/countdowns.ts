@@ -11,6 +11,8 @@ export type CountdownRecords = [ZoneRecord, ...ZoneRecord[]];
 export interface Timeline {
   /** The latest countdown of each zone and category, the most recently treated first. */
   latestCountdowns: CountdownRecords[];
+  /** Records that continued a running countdown. */
+  touchUpRecordIds: ReadonlySet<string>;
   /** Visits in which every record continued a running countdown. */
   touchUpVisitIds: ReadonlySet<string>;
 }
@@ -38,10 +40,10 @@ export function buildTimeline(
   overrides: readonly DurationOverride[],
 ): Timeline {
   const countdowns = new Map<string, CountdownRecords>();
+  const touchUpRecordIds = new Set<string>();
   const touchUpVisitIds = new Set<string>();
 
   for (const visit of [...visits].reverse()) {
-    let hasStartedCountdown = false;
     for (const record of visit.records) {
       const key = `${record.zoneId} ${record.product.category}`;
       const previous = countdowns.get(key);
@@ -50,9 +52,13 @@ export function buildTimeline(
       // Deleting first moves the key to the end of the map's insertion order.
       countdowns.delete(key);
       countdowns.set(key, isContinued ? [...previous, record] : [record]);
-      if (!isContinued) hasStartedCountdown = true;
+      if (isContinued) touchUpRecordIds.add(record.id);
     }
-    if (!hasStartedCountdown) touchUpVisitIds.add(visit.id);
+    if (visit.records.every(({ id }) => touchUpRecordIds.has(id))) touchUpVisitIds.add(visit.id);
   }
-  return { latestCountdowns: [...countdowns.values()].reverse(), touchUpVisitIds };
+  return {
+    latestCountdowns: [...countdowns.values()].reverse(),
+    touchUpRecordIds,
+    touchUpVisitIds,
+  };
 }

@@ -1,4 +1,4 @@
-import { findDurationEntry, listDurationEntries } from './durationEntries';
+import { findDurationEntry, listDurationEntries, previewWearOffDate } from './durationEntries';
 import { buildTreatment, deriveLog, TODAY } from '../../test/builders';
 
 function listEntries(fields) {
@@ -54,4 +54,17 @@ it('finds the treated category when a link names none', () => {
 
 it('finds nothing for an unknown zone id', () => {
   expect(findDurationEntry(listEntries(), 'elbow', 'filler')).toBeUndefined();
+});
+
+it.each([
+  [71, '2027-01-06'],
+  [70, null],
+])('previews %d days as %s after a touch-up on day 70', (days, expectedDate) => {
+  const treatments = [
+    buildTreatment({ daysAgo: 75 }),
+    buildTreatment({ daysAgo: 5, isTouchUp: true }),
+  ];
+  const [entry] = listDurationEntries(deriveLog({ treatments }).timeline.latestCountdowns, []);
+
+  expect(previewWearOffDate(entry, days)).toBe(expectedDate);
 });

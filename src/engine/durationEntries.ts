@@ -5,7 +5,8 @@ import { PRODUCT_CATEGORIES, type ProductCategory } from '@/types/product';
 import type { DurationOverride } from '@/types/records';
 import type { ZoneId } from '@/types/zone';
 
-import { findEndedOn, type CountdownRecords } from './countdowns';
+import { addCalendarDays } from './calendarDate';
+import { findEndedOn, getLastRecord, type CountdownRecords } from './countdowns';
 import { findOverride, getDefaultDurationDays } from './durations';
 import { formatZoneList } from './zones';
 
@@ -20,6 +21,8 @@ export interface DurationEntry {
   isTreated: boolean;
   /** The start of the latest countdown, unless the user has reported its end. */
   countdownStartDate: CalendarDate | null;
+  /** The date of that countdown's last touch-up, or else its start. */
+  lastRecordDate: CalendarDate | null;
 }
 
 /** Every zone and category, in catalogue order. `latestCountdowns` is the most recent first. */
@@ -46,6 +49,7 @@ export function listDurationEntries(
         overrideDays: override?.days ?? null,
         isTreated: records !== undefined,
         countdownStartDate: records && findEndedOn(records) === null ? records[0].date : null,
+        lastRecordDate: records ? getLastRecord(records).date : null,
       };
     });
   });
@@ -63,4 +67,11 @@ export function findDurationEntry(
     zoneEntries.find((entry) => entry.isTreated) ??
     zoneEntries[0]
   );
+}
+
+/** Null without a countdown, or when `days` is so short that a touch-up would restart it. */
+export function previewWearOffDate(entry: DurationEntry, days: number): CalendarDate | null {
+  if (!entry.countdownStartDate || !entry.lastRecordDate) return null;
+  const wearOffDate = addCalendarDays(entry.countdownStartDate, days);
+  return wearOffDate > entry.lastRecordDate ? wearOffDate : null;
 }

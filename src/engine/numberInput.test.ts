@@ -4,7 +4,7 @@ import { formatMoney, formatNumber } from './format';
 import { parseAmount, parseMoney } from './numberInput';
 
 const LOCALES =
-  'en-US en-GB en-IN de-DE de-AT de-CH fr-FR fr-CH es-ES pt-BR sv-SE pl-PL ja-JP ko-KR ar-EG ar-KW fa-IR he-IL'.split(
+  'en-US en-GB en-IN en-SE en-DK de-DE de-AT de-CH fr-FR fr-CH es-ES pt-BR sv-SE pl-PL ja-JP ko-KR ar-EG ar-KW fa-IR he-IL'.split(
     ' ',
   );
 
@@ -17,6 +17,8 @@ describe('parseMoney', () => {
     ['1.200,00 €', 'EUR', 'de-DE', 120000],
     ['1.200,00 €', 'EUR', 'en-US', 120000],
     ['1.200', 'EUR', 'de-DE', 120000],
+    ['€1,200', 'EUR', 'en-SE', 120000],
+    ['85,125', 'KWD', 'fr-CH', 85125],
     ['1.200', 'USD', 'en-US', 120],
     ['1 250,5', 'EUR', 'fr-FR', 125050],
     ["CHF 1'200.–", 'CHF', 'de-CH', 120000],

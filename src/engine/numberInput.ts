@@ -96,11 +96,14 @@ export function parseMoney(
 ): number | null {
   // "240,-" and "240.–" denote a whole amount in several European countries.
   const withoutDash = normalizeText(text).replace(/(\d)[.,][-–—]+/, '$1');
-  return parseScaled(
-    removeCurrencyAffix(withoutDash, currency, locale),
-    getMinorDigitCount(currency),
-    findDecimalSeparator(formatMoney({ cents: 1, currency: 'USD' }, locale)),
-  );
+  const numberText = removeCurrencyAffix(withoutDash, currency, locale);
+  const digitCount = getMinorDigitCount(currency);
+  // A currency can have its own separators: en-SE writes "1 200,5" but "€1,200.50".
+  const sample =
+    numberText === withoutDash
+      ? formatNumber(0.5, locale)
+      : formatMoney({ cents: 1, currency: digitCount > 0 ? currency : 'USD' }, locale);
+  return parseScaled(numberText, digitCount, findDecimalSeparator(sample));
 }
 
 /** Parses a non-negative amount with up to 3 decimals. Returns null when `text` is invalid. */

@@ -9,11 +9,10 @@ import { compareZoneIds } from './zones';
 
 export const UNSPECIFIED_PROVIDER_NAME = 'Unspecified';
 
-/** A ZoneTreatment joined with its product and with the date and kind of its visit. */
+/** A ZoneTreatment joined with its product and with the date of its visit. */
 export interface ZoneRecord extends ZoneTreatment {
   product: Product;
   date: CalendarDate;
-  isTouchUp: boolean;
 }
 
 /** A Treatment joined with its provider and its zone records, in catalogue order. */
@@ -45,7 +44,6 @@ export function buildVisits(
         ...row,
         product: getProduct(products, row.productId),
         date: treatment.date,
-        isTouchUp: treatment.isTouchUp,
       }))
       .sort((first, second) => compareZoneIds(first.zoneId, second.zoneId)),
   }));

@@ -73,6 +73,13 @@ const documentSlice = createSlice({
         treatment.providerId === providerId ? { ...treatment, providerId: null } : treatment,
       );
     },
+    /** Also marks the visit as changed since the last backup. */
+    photoAdded(draft, { payload: { photo, now } }: PayloadAction<{ photo: Photo; now: string }>) {
+      draft.photos.push(photo);
+      draft.treatments = readRows(draft.treatments).map((treatment) =>
+        treatment.id === photo.treatmentId ? { ...treatment, updatedAt: now } : treatment,
+      );
+    },
     photoSaved(draft, { payload }: PayloadAction<Photo>) {
       upsertRow(draft.photos, payload);
     },

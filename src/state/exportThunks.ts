@@ -46,7 +46,7 @@ export function exportPdf({ includesSpend }: { includesSpend: boolean }): Export
 
 export function exportCsv(): ExportThunk {
   return shareExport(async (state, { files }) => {
-    const csv = buildCsv(selectVisits(state), selectTimeline(state).touchUpVisitIds);
+    const csv = buildCsv(selectVisits(state), selectTimeline(state).touchUpRecordIds);
     const file = await files.createExportFile(getCsvFileName(selectToday(state)));
     await file.write(new TextEncoder().encode(csv)).finally(() => file.close());
     return { uri: file.uri, mimeType: 'text/csv' };

@@ -39,7 +39,7 @@ export function addPhoto({ uri, takenAt, ...tags }: NewPhoto): CommitThunk {
         if (!v.is(photoSchema, photo)) return 'invalidInput';
 
         await files.moveToPrivate(uri, photo.fileUri);
-        return documentActions.photoSaved(photo);
+        return documentActions.photoAdded({ photo, now });
       }),
     );
     // A failed deletion is harmless: the next launch clears the cache.

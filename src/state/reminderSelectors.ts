@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { groupReminders, planReminders } from '@/engine/reminders';
-import type { CalendarDate } from '@/types/primitives';
+import type { Reminder } from '@/types/reminder';
 import type { ZoneId } from '@/types/zone';
 
 import { selectAccess, selectSettings, selectZoneStatuses } from './selectors';
@@ -15,11 +15,10 @@ export const selectReminders = createSelector(
 
 export const selectReminderGroups = createSelector([selectReminders], groupReminders);
 
-/** The date of the scheduled reminder of the zone's current countdown, if it has one. */
-export function selectZoneReminderDate(state: RootState, zoneId: ZoneId): CalendarDate | null {
+/** The reminder of the zone's current countdown, if it has one. */
+export function selectZoneReminder(state: RootState, zoneId: ZoneId): Reminder | undefined {
   const status = selectZoneStatuses(state).find((candidate) => candidate.zoneId === zoneId);
-  const reminder = selectReminders(state).find(
+  return selectReminders(state).find(
     ({ zoneTreatmentId }) => zoneTreatmentId === status?.records[0].id,
   );
-  return reminder?.state === 'scheduled' ? reminder.fireDate : null;
 }

@@ -69,10 +69,11 @@ export const selectUpcomingGroups = createSelector(
   groupUpcomingCountdowns,
 );
 
-/** The most recent visit that was not a touch-up. */
+/** The most recent visit in which no record was a touch-up. */
 export const selectLastFullVisitId = createSelector(
   [selectVisits, selectTimeline],
-  (visits, { touchUpVisitIds }) => visits.find((visit) => !touchUpVisitIds.has(visit.id))?.id,
+  (visits, { touchUpRecordIds }) =>
+    visits.find((visit) => !visit.records.some(({ id }) => touchUpRecordIds.has(id)))?.id,
 );
 
 /** The products that visits use, the most recently used first. */

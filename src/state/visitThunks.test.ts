@@ -2,7 +2,7 @@ import { buildDraft } from '../../test/buildDraft';
 import { buildTreatment, buildTreatments } from '../../test/builders';
 import { launchStore } from '../../test/launchStore';
 import { selectZoneStatuses } from './selectors';
-import { endCountdowns, saveVisit } from './visitThunks';
+import { deleteVisit, endCountdowns, saveVisit } from './visitThunks';
 
 const PREMIUM_REQUIRED = { ok: false, failure: 'premiumRequired' };
 const PROFILE_DRAFT = buildDraft({ rows: [{ zoneIds: ['underChin'] }] });
@@ -61,3 +61,26 @@ it.each(['2026-12-30', '2027-01-11'])(
     expect(result).toEqual({ ok: false, failure: 'invalidInput' });
   },
 );
+
+describe('a countdown with a touch-up', () => {
+  async function endCountdown(endedOn) {
+    const touchUp = buildTreatment({ id: 'touchUp', date: '2027-01-05', isTouchUp: true });
+    const { store } = await launchStore({ treatments: [buildTreatment({ daysAgo: 20 }), touchUp] });
+    await store.dispatch(endCountdowns(selectZoneStatuses(store.getState()), endedOn));
+    return store;
+  }
+
+  it('stays ended after the touch-up is deleted', async () => {
+    const store = await endCountdown('2027-01-10');
+
+    await store.dispatch(deleteVisit('touchUp'));
+
+    expect(selectZoneStatuses(store.getState())[0].state).toBe('wornOff');
+  });
+
+  it('keeps the touch-up when it ends on the touch-up’s date', async () => {
+    const store = await endCountdown('2027-01-05');
+
+    expect(selectZoneStatuses(store.getState())[0].records).toHaveLength(2);
+  });
+});

@@ -5,7 +5,7 @@ import type { VisitDraft } from '@/engine/draft/draft';
 import { buildVisitChange } from '@/engine/draft/draftToVisit';
 import { listSelectedZoneIds } from '@/engine/draft/rows';
 import { getMaxDate, validateDraft } from '@/engine/draft/validateDraft';
-import type { Visit } from '@/engine/visits';
+import type { Visit, ZoneRecord } from '@/engine/visits';
 import { isProfileZone } from '@/engine/zones';
 import type { Countdown } from '@/engine/zoneStatus';
 import type { Services } from '@/services/services';
@@ -75,9 +75,15 @@ export function deleteVisit(visitId: string): CommitThunk {
   return commitChange(() => documentActions.visitDeleted(visitId));
 }
 
-/** The date is stored on each countdown's last record, so that it outlives an earlier visit. */
+/** Marks every record of the countdown, so that the report survives deleting one of its visits. */
+function listEndedRecords({ records }: Countdown, endedOn: CalendarDate): ZoneRecord[] {
+  const lastRecord = getLastRecord(records);
+  // Ending the earlier records on a touch-up's own date would make it start a new countdown.
+  return lastRecord.date < endedOn ? records : [lastRecord];
+}
+
 export function endCountdowns(countdowns: Countdown[], endedOn: CalendarDate): CommitThunk {
-  const records = countdowns.map((countdown) => getLastRecord(countdown.records));
+  const records = countdowns.flatMap((countdown) => listEndedRecords(countdown, endedOn));
   return commitChange((state) => {
     const isInRange = endedOn <= selectToday(state) && records.every(({ date }) => date <= endedOn);
     if (!isInRange) return 'invalidInput';

@@ -145,6 +145,12 @@ describe('Zone Detail', () => {
     expect(screen).toHavePathname('/zone/glabella');
   });
 
+  it('says that a reminder whose time has passed is due', async () => {
+    await renderApp({ url: '/zone/forehead', treatments: [buildTreatment({ daysAgo: 80 })] });
+
+    expect(screen.getByText('Reminder due')).toBeOnTheScreen();
+  });
+
   it('preselects an untreated zone in the form', async () => {
     const { user } = await renderApp({ url: '/zone/templeR' });
 

@@ -9,9 +9,8 @@ import { Column, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { CATEGORIES } from '@/data/categories';
-import { addCalendarDays } from '@/engine/calendarDate';
 import { DURATION_RANGE, formatDayRangeError, parseDayCount } from '@/engine/dayCountInput';
-import type { DurationEntry } from '@/engine/durationEntries';
+import { previewWearOffDate, type DurationEntry } from '@/engine/durationEntries';
 import { formatCount, formatShortDate } from '@/engine/format';
 import { useAppSelector } from '@/state/hooks';
 import { selectLocale, selectToday } from '@/state/selectors';
@@ -20,8 +19,8 @@ import { updateDuration } from '@/state/settingsThunks';
 function DurationSummary({ entry, days }: { entry: DurationEntry; days: number }): ReactElement {
   const locale = useAppSelector(selectLocale);
   const today = useAppSelector(selectToday);
-  const { zoneIds, category, defaultDays, countdownStartDate } = entry;
-  const wearOffDate = countdownStartDate && addCalendarDays(countdownStartDate, days);
+  const { zoneIds, category, defaultDays } = entry;
+  const wearOffDate = previewWearOffDate(entry, days);
   return (
     <Row gap="lg">
       <FaceThumbnail zoneIds={zoneIds} />

@@ -14,7 +14,8 @@ export function useLogTreatment(): (params?: FormParams) => void {
   const store = useAppStore();
   return (params = {}) => {
     const formPath = getLogPath(params);
-    if (selectAccess(store.getState()).canCreateTreatment) router.push(formPath);
-    else router.push({ pathname: '/paywall', params: { next: formPath } });
+    // Unlike `push`, `navigate` opens one screen after a double tap.
+    if (selectAccess(store.getState()).canCreateTreatment) router.navigate(formPath);
+    else router.navigate({ pathname: '/paywall', params: { next: formPath } });
   };
 }

@@ -45,11 +45,12 @@ interface VisitStatsProps {
 export function VisitStats({ visits, overallIntervalDays }: VisitStatsProps): ReactElement {
   const { touchUpVisitIds } = useAppSelector(selectTimeline);
   const intervalDays = getAverageIntervalDays(visits, touchUpVisitIds);
+  const shownIntervalDays = intervalDays ?? overallIntervalDays;
   const touchUpCount = visits.filter((visit) => touchUpVisitIds.has(visit.id)).length;
 
   function getIntervalNote(): string | null {
     if (overallIntervalDays !== null && overallIntervalDays !== intervalDays) {
-      return `${overallIntervalDays} across all years`;
+      return intervalDays === null ? 'Across all years' : `${overallIntervalDays} across all years`;
     }
     if (touchUpCount > 0) return 'Without touch-ups';
     return intervalDays === null ? 'Needs two visit dates' : null;
@@ -58,8 +59,8 @@ export function VisitStats({ visits, overallIntervalDays }: VisitStatsProps): Re
   return (
     <Row wrap gap="md" align="stretch">
       <StatCard
-        value={intervalDays}
-        label={intervalDays === 1 ? 'day between visits' : 'days between visits'}
+        value={shownIntervalDays}
+        label={shownIntervalDays === 1 ? 'day between visits' : 'days between visits'}
         note={getIntervalNote()}
       />
       <StatCard

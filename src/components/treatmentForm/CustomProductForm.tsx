@@ -49,8 +49,11 @@ export function CustomProductForm({
     setIsSubmitted(true);
     if (nameError || sizeError || category === null) return;
     const syringeSizeMl = hasSyringe ? parseAmount(sizeText, { locale }) : null;
+    const candidates = products.filter(
+      (product) => product.isBuiltIn || product.category === category,
+    );
     onCreate(
-      findByName(products, name, (product) => product.brandName) ??
+      findByName(candidates, name, (product) => product.brandName) ??
         createCustomProduct({ id: system.createId(), brandName: name, category, syringeSizeMl }),
     );
   }

@@ -85,7 +85,9 @@ export function ProductChooser({
   const sortedProducts = useMemo(() => sortProducts(products.values()), [products]);
   const name = cleanName(entry.name);
   const matches = name === '' ? [] : searchProducts(sortedProducts, name);
-  const isNewName = name !== '' && !findByName(matches, name, (product) => product.brandName);
+  // A custom name can be added again, which is the only way to correct its category.
+  const canAddName =
+    name !== '' && !findByName(matches, name, (product) => product.brandName)?.isBuiltIn;
 
   if (entry.isCreating) {
     return (
@@ -109,7 +111,7 @@ export function ProductChooser({
         onChangeText={(text) => onEntryChange({ ...entry, name: text })}
       />
       {matches.length > 0 && <ProductRows products={matches} {...listProps} />}
-      {isNewName && (
+      {canAddName && (
         <RowGroup>
           <ListRow
             icon="add"

@@ -35,7 +35,8 @@ export function WornOffSheet({ sides, isOpen, onClose }: WornOffSheetProps): Rea
 
   async function reportEnd(): Promise<void> {
     if (!(await commit(endCountdowns(isBothSides ? sides : [countdown], endedOn)))) return;
-    const observedDays = getObservedDurationDays(countdown, endedOn);
+    // A duration applies to both sides, so it would also end a side that the user left running.
+    const observedDays = isBothSides ? getObservedDurationDays(countdown, endedOn) : null;
     if (observedDays === null) onClose();
     else setOfferedDays(observedDays);
   }
@@ -49,6 +50,7 @@ export function WornOffSheet({ sides, isOpen, onClose }: WornOffSheetProps): Rea
   function resetSheet(): void {
     setChosenDate(null);
     setOfferedDays(null);
+    setIsBothSides(true);
   }
 
   const sheetProps = { isOpen, onClose, onClosed: resetSheet, isBusy: isPending, errorMessage };

@@ -16,7 +16,7 @@ const PAGE_SIZE = 20;
 
 export function ZoneHistory({ zoneId }: { zoneId: ZoneId }): ReactElement {
   const visits = useAppSelector(selectVisits);
-  const { touchUpVisitIds } = useAppSelector(selectTimeline);
+  const { touchUpRecordIds } = useAppSelector(selectTimeline);
   const locale = useAppSelector(selectLocale);
   const records = useMemo(() => listZoneRecords(visits, zoneId), [visits, zoneId]);
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
@@ -27,7 +27,7 @@ export function ZoneHistory({ zoneId }: { zoneId: ZoneId }): ReactElement {
         {records.slice(0, visibleCount).map((record) => (
           <RecordRow
             key={record.id}
-            title={`${formatDate(record.date, locale)}${touchUpVisitIds.has(record.treatmentId) ? ' · Touch-up' : ''}`}
+            title={`${formatDate(record.date, locale)}${touchUpRecordIds.has(record.id) ? ' · Touch-up' : ''}`}
             records={[record]}
             onPress={() => router.push(`/visit/${record.treatmentId}`)}
           />

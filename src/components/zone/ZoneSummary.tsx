@@ -7,17 +7,21 @@ import { formatDose, formatProductNames } from '@/engine/doseText';
 import { formatShortDate } from '@/engine/format';
 import type { ZoneStatus } from '@/engine/zoneStatus';
 import { useAppSelector } from '@/state/hooks';
-import { selectZoneReminderDate } from '@/state/reminderSelectors';
+import { selectZoneReminder } from '@/state/reminderSelectors';
 import { selectLocale, selectToday } from '@/state/selectors';
 import type { CalendarDate } from '@/types/primitives';
 
 export function ZoneSummary({ status }: { status: ZoneStatus }): ReactElement {
   const locale = useAppSelector(selectLocale);
   const today = useAppSelector(selectToday);
-  const reminderDate = useAppSelector((state) => selectZoneReminderDate(state, status.zoneId));
+  const reminder = useAppSelector((state) => selectZoneReminder(state, status.zoneId));
   const { records, wearOffDate, endedOn } = status;
   const formatDay = (date: CalendarDate): string => formatShortDate(date, locale, today);
-  const reminderText = reminderDate ? `Reminder on ${formatDay(reminderDate)}` : 'No reminder';
+
+  function getReminderText(): string {
+    if (reminder?.state === 'scheduled') return `Reminder on ${formatDay(reminder.fireDate)}`;
+    return reminder?.state === 'delivered' ? 'Reminder due' : 'No reminder';
+  }
 
   return (
     <Card>
@@ -30,7 +34,7 @@ export function ZoneSummary({ status }: { status: ZoneStatus }): ReactElement {
         <Stat
           label={endedOn ? 'Wore off' : 'Estimated wear-off'}
           value={formatDay(wearOffDate)}
-          caption={endedOn ? 'As you reported' : reminderText}
+          caption={endedOn ? 'As you reported' : getReminderText()}
         />
       </Row>
     </Card>

@@ -65,3 +65,9 @@ it('reads a total without a currency in the currency of the draft', () => {
 
   expect(scanInto(draft, { currency: null, totalCents: 4500000 }).totalText).toBe('¥45,000');
 });
+
+it('keeps a typed lot number that the receipt does not state', () => {
+  const draft = buildDraft({ rows: [{ lotNumber: 'C123' }] });
+
+  expect(scanInto(draft, { items: [{ zoneIds: ['forehead'] }] }).rows[0].lotNumber).toBe('C123');
+});

@@ -25,6 +25,24 @@ interface ReceiptContext extends ProviderContext {
   locale: string;
 }
 
+/** Fills the empty fields of `scannedRow` from the row with the same zones and product. */
+function keepTypedValues(scannedRow: DraftRow, rows: readonly DraftRow[]): DraftRow {
+  const typedRow = rows.find(
+    ({ zoneIds, productId }) =>
+      zoneIds.join() === scannedRow.zoneIds.join() && productId === scannedRow.productId,
+  );
+  if (!typedRow) return scannedRow;
+  const { amountText, unitType, isAmountUnknown } = scannedRow.amountText ? scannedRow : typedRow;
+  return {
+    ...scannedRow,
+    amountText,
+    unitType,
+    isAmountUnknown,
+    priceText: scannedRow.priceText || typedRow.priceText,
+    lotNumber: scannedRow.lotNumber || typedRow.lotNumber,
+  };
+}
+
 /** Replaces the scanned line at `rowIndex` with a row for each area of `zoneIds`. */
 export function assignZones(
   rows: DraftRow[],
@@ -36,7 +54,9 @@ export function assignZones(
   if (!line || zoneIds.length === 0) return rows;
   const sortedZoneIds = [...zoneIds].sort(compareZoneIds);
   const zoneGroups = [...groupBy(sortedZoneIds, (zoneId) => getZone(zoneId).area).values()];
-  const assignedRows = distributeRow(line, zoneGroups, format).map(markRowScanned);
+  const assignedRows = distributeRow(line, zoneGroups, format).map((row) =>
+    keepTypedValues(markRowScanned(row), rows),
+  );
   // A zone has one row, so the line takes over any zone that was already selected.
   const otherRows = listSelectedZoneIds(rows)
     .filter((zoneId) => zoneIds.includes(zoneId))

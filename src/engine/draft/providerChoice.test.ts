@@ -20,3 +20,10 @@ it('prefers a matching name to a matching clinic', () => {
 
   expect(chooseProviderId('Larkspur', providers)).toBe('larkspur');
 });
+
+it('keeps the selected provider when another shares the clinic', () => {
+  const providers = ['lee', 'kim'].map((id) => buildProvider({ id, name: id, clinic: 'Larkspur' }));
+  const draft = buildDraft({ providerId: 'kim' });
+
+  expect(chooseProviderByName(draft, 'Larkspur', { providers }).providerId).toBe('kim');
+});

@@ -14,9 +14,11 @@ export function chooseProviderByName(
   name: string,
   { providers, createId }: ProviderContext,
 ): VisitDraft {
+  // Several providers can share a clinic, so the selected one is tried first.
+  const selectedProviders = providers.filter(({ id }) => id === draft.providerId);
   const knownProvider =
     findByName([...providers, ...draft.newProviders], name, (provider) => provider.name) ??
-    findByName(providers, name, (provider) => provider.clinic ?? '');
+    findByName([...selectedProviders, ...providers], name, (provider) => provider.clinic ?? '');
   if (knownProvider) return { ...draft, providerId: knownProvider.id };
   const provider = { id: createId(), name: cleanName(name) };
   return { ...draft, providerId: provider.id, newProviders: [...draft.newProviders, provider] };

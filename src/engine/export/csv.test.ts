@@ -12,7 +12,7 @@ function buildText(treatmentFields, providerName = 'Larkspur Clinic') {
       buildTreatment({ providerId: 'provider', ...fields }),
     ),
   });
-  return buildCsv(visits, timeline.touchUpVisitIds);
+  return buildCsv(visits, timeline.touchUpRecordIds);
 }
 
 const parseRows = (text) => parse(text, { header: true, delimiter: ',' }).data;
@@ -90,4 +90,10 @@ it('reads back any note that starts with a letter', () => {
       expect(buildRow({ notes: `N${suffix}` }).notes).toBe(`N${suffix}`);
     }),
   );
+});
+
+it('marks only the rows of a touch-up that continued a countdown', () => {
+  const text = buildText([{ daysAgo: 14 }, { isTouchUp: true, zones: ['forehead', 'chin'] }]);
+
+  expect(parseRows(text).map((row) => row.touch_up)).toEqual(['false', 'true', 'false']);
 });

@@ -32,7 +32,7 @@ function formatMajorUnits({ priceCents, currency }: ZoneRecord): string {
 }
 
 /** One row per zone record, oldest visit first. `visits` must be ordered newest first. */
-export function buildCsv(visits: readonly Visit[], touchUpVisitIds: ReadonlySet<string>): string {
+export function buildCsv(visits: readonly Visit[], touchUpRecordIds: ReadonlySet<string>): string {
   const rows = [...visits].reverse().flatMap((visit) =>
     visit.records.map((record): CsvRow => ({
       date: visit.date,
@@ -44,7 +44,7 @@ export function buildCsv(visits: readonly Visit[], touchUpVisitIds: ReadonlySet<
       price: formatMajorUnits(record),
       lot: record.lotNumber,
       currency: record.currency,
-      touch_up: touchUpVisitIds.has(visit.id),
+      touch_up: touchUpRecordIds.has(record.id),
       notes: visit.notes,
     })),
   );

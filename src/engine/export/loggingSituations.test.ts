@@ -12,7 +12,7 @@ import { sumAmountsByZone } from '../insights/zoneAmounts';
 function deriveOutputs(treatmentFields, { currency = 'USD', ...tables } = {}) {
   const fields = { treatments: treatmentFields.map(buildTreatment), ...tables };
   const { visits, timeline } = deriveLog(fields);
-  const rows = parse(buildCsv(visits, timeline.touchUpVisitIds), { header: true }).data;
+  const rows = parse(buildCsv(visits, timeline.touchUpRecordIds), { header: true }).data;
   return {
     insights: {
       cents: sumCents(listRecordsInCurrency(visits, currency)),

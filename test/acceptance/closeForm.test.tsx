@@ -1,0 +1,48 @@
+import { fireEvent } from '@testing-library/react-native';
+import { screen } from 'expo-router/testing-library';
+
+import { renderApp, settleApp } from '../renderApp';
+import { enterText, pressButton } from '../screenActions';
+
+async function closeChangedForm() {
+  const { user } = await renderApp({ url: '/log' });
+  await enterText(user, 'Notes', 'Slight bruise');
+  await pressButton(user, 'Close');
+  return user;
+}
+
+it('leaves an unchanged form at once', async () => {
+  const { user } = await renderApp({ url: '/log' });
+
+  await pressButton(user, 'Close');
+
+  expect(screen).toHavePathname('/');
+});
+
+it('keeps a changed form after "Keep editing"', async () => {
+  const user = await closeChangedForm();
+
+  await pressButton(user, 'Keep editing');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Slight bruise');
+});
+
+it('leaves a changed form after "Discard"', async () => {
+  const user = await closeChangedForm();
+
+  await pressButton(user, 'Discard');
+
+  expect(screen).toHavePathname('/');
+});
+
+it('has only one form to close after a double tap on Log treatment', async () => {
+  const { user } = await renderApp();
+  const logButton = screen.getByRole('button', { name: 'Log treatment' });
+  fireEvent.press(logButton);
+  fireEvent.press(logButton);
+  await settleApp();
+
+  await pressButton(user, 'Close');
+
+  expect(screen).toHavePathname('/');
+});
