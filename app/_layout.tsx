@@ -9,7 +9,7 @@ export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 /** A deep link opens its screen on top of the tabs, so that Back has a destination. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-// These stay cards: iOS draws a native modal above the root view, where the app lock cannot cover it.
+// These stay cards: iOS draws a native modal above the root view and so above the app lock.
 const SLIDE_UP_ROUTES = ['log', 'paywall'];
 
 export default function RootLayout(): ReactElement {

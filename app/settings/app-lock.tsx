@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { ScreenIntro } from '@/components/appLock/ScreenIntro';
 import { useHasPasscode } from '@/components/appLock/useHasPasscode';
 import { verifyOwner } from '@/components/appLock/verifyOwner';
 import { useCommit } from '@/components/hooks/useCommit';
@@ -10,6 +9,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntro } from '@/components/ui/ScreenIntro';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/state/hooks';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ScreenIntro } from '@/components/appLock/ScreenIntro';
 import { RowGroup } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntro } from '@/components/ui/ScreenIntro';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { PRIVACY_SECTIONS } from '@/constants/privacyPolicy';

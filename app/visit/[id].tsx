@@ -15,7 +15,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { DeleteVisitSheet } from '@/components/visit/DeleteVisitSheet';
 import { RecordRow } from '@/components/visit/RecordRow';
 import { VisitSummary } from '@/components/visit/VisitSummary';
-import { groupRecordsByRow } from '@/engine/draft/visitToDraft';
+import { groupRecordsByRow } from '@/engine/draft/recordGroups';
 import { formatDate } from '@/engine/format';
 import type { Visit } from '@/engine/visits';
 import { formatZoneList } from '@/engine/zones';

@@ -41,7 +41,7 @@ export const FACE_DRAWINGS: Record<FaceView, FaceDrawing> = {
   },
 };
 
-/** Joins the filled lines of each role into one path. Keeps only the lips' shade and the outline's stroke. */
+/** Joins each role's filled lines into one path, and drops all but one shade and one stroke. */
 function simplifyDrawing(drawing: FaceDrawing): FaceDrawing {
   const filledLines = drawing.lineLayers.filter((layer) => layer.strokeWidth === undefined);
   const mergedLines = [...groupBy(filledLines, (layer) => layer.role)].map(([role, layers]) => ({

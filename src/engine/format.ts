@@ -80,6 +80,10 @@ export function formatShortDate(date: CalendarDate, locale: string, today: Calen
   return formatDate(date, locale, getYear(date) === getYear(today) ? 'monthDay' : 'medium');
 }
 
+export function formatDateOrToday(date: CalendarDate, locale: string, today: CalendarDate): string {
+  return date === today ? 'Today' : formatDate(date, locale);
+}
+
 /** For nouns whose plural adds "s": "1 visit", "2 visits". Hermes has no `Intl.PluralRules`. */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;

@@ -1,5 +1,5 @@
-import { buildTreatment, deriveLog } from '../../test/builders';
 import { formatDoseTotals, listBrands, sumDoses, sumPrices } from './totals';
+import { buildTreatment, deriveLog } from '../../test/builders';
 
 const buildRecords = (zones) =>
   deriveLog({ treatments: [buildTreatment({ zones })] }).visits[0].records;

@@ -42,11 +42,16 @@ export function sumDoses(doses: readonly Dose[]): DoseTotals {
   return { amounts, hasMissingAmount: doses.some((dose) => dose.amount === null) };
 }
 
+/** `prices` must share one currency. */
+export function sumCents(prices: readonly Price[]): number {
+  return sumBy(prices, (price) => price.priceCents);
+}
+
 /** One total per currency; currencies are never converted. */
 export function sumPrices(prices: readonly Price[]): Money[] {
   return [...groupBy(prices, (price) => price.currency)].map(([currency, group]) => ({
     currency,
-    cents: sumBy(group, (price) => price.priceCents),
+    cents: sumCents(group),
   }));
 }
 

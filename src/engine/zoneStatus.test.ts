@@ -1,8 +1,8 @@
-import { buildTreatment, deriveLog, TODAY } from '../../test/builders';
-import { setTimeZone } from '../../test/timeZone';
 import { formatDose } from './doseText';
 import { getObservedDurationDays } from './zoneDetail';
 import { getZoneState, groupCountdownsForList, groupUpcomingCountdowns } from './zoneStatus';
+import { buildTreatment, deriveLog, TODAY } from '../../test/builders';
+import { setTimeZone } from '../../test/timeZone';
 
 const getStatus = (treatments, fields = {}) => deriveLog({ treatments, ...fields }).statuses[0];
 const listZoneIds = (groups) => groups.map((group) => group.map(({ zoneId }) => zoneId));

@@ -51,6 +51,13 @@ export function formatZoneList(zoneIds: readonly ZoneId[]): string {
     .join(', ');
 }
 
+/** Puts both sides of a pair, and every item of one zone, into one group. */
+export function groupByArea<Item extends { zoneId: ZoneId }>(
+  items: readonly Item[],
+): [Item, ...Item[]][] {
+  return [...groupBy(items, (item) => getZone(item.zoneId).area).values()];
+}
+
 /** Groups the two sides of a pair when `getMergeKey` is equal for both; other items stay alone. */
 export function groupPairs<Item extends { zoneId: ZoneId }>(
   items: readonly Item[],

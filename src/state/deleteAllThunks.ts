@@ -1,6 +1,6 @@
 import { commitChange } from './commit';
 import { documentActions } from './documentSlice';
-import { runHousekeeping } from './housekeeping';
+import { cleanUpStorage } from './storageCleanup';
 import type { AppThunk } from './store';
 
 export type DeleteAllOutcome = 'deleted' | 'writeFailed' | 'filesRemain';
@@ -13,6 +13,6 @@ export function deleteAllData(): AppThunk<Promise<DeleteAllOutcome>> {
   return async (dispatch) => {
     const result = await dispatch(commitChange(() => documentActions.recordsDeleted()));
     if (!result.ok) return 'writeFailed';
-    return (await dispatch(runHousekeeping())) ? 'deleted' : 'filesRemain';
+    return (await dispatch(cleanUpStorage())) ? 'deleted' : 'filesRemain';
   };
 }

@@ -1,8 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { documentCommitted, documentLoaded } from './events';
-import { runHousekeeping } from './housekeeping';
 import { updateRecoveryCopy } from './recoveryCopy';
+import { cleanUpStorage } from './storageCleanup';
 import type { StartListening } from './store';
 
 /** Longer than the screen transition that follows a launch or a Save. */
@@ -12,7 +12,7 @@ export function startStorageListeners(startListening: StartListening): void {
   startListening({
     actionCreator: documentLoaded,
     async effect(_action, { dispatch }) {
-      await dispatch(runHousekeeping());
+      await dispatch(cleanUpStorage());
     },
   });
 

@@ -1,8 +1,8 @@
+import { selectZoneStatuses } from './selectors';
+import { deleteVisit, endCountdowns, saveVisit } from './visitThunks';
 import { buildDraft } from '../../test/buildDraft';
 import { buildTreatment, buildTreatments } from '../../test/builders';
 import { launchStore } from '../../test/launchStore';
-import { selectZoneStatuses } from './selectors';
-import { deleteVisit, endCountdowns, saveVisit } from './visitThunks';
 
 const PREMIUM_REQUIRED = { ok: false, failure: 'premiumRequired' };
 const PROFILE_DRAFT = buildDraft({ rows: [{ zoneIds: ['underChin'] }] });

@@ -59,4 +59,6 @@ export interface Zone {
   oppositeZoneId: ZoneId | null;
 }
 
-export type TreatedZoneState = 'fresh' | 'fading' | 'wornOff';
+export const TREATED_ZONE_STATES = ['fresh', 'fading', 'wornOff'] as const;
+
+export type TreatedZoneState = (typeof TREATED_ZONE_STATES)[number];

@@ -1,43 +1,19 @@
-import { act, fireEvent } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 import { screen } from 'expo-router/testing-library';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildPhoto, buildTreatment, buildTreatments } from '../builders';
 import { createTestServices, readStoredDocument } from '../createTestServices';
-import { renderApp, settleApp } from '../renderApp';
-import { chooseDate, chooseOption, pressButton } from '../screenActions';
-
-const BEFORE_LABEL = 'Before photo, Nov 1, 2026, Treatment day, Whole face';
-const AFTER_LABEL = 'After photo, Nov 15, 2026, 14 days after, Forehead';
-
-const toTimestamp = (date) => new Date(`${date}T12:00`).toISOString();
-
-const treatments = [
-  buildTreatment({ id: 'visit', date: '2026-11-01', zones: ['forehead', 'glabella'] }),
-];
-const photos = [
-  buildPhoto({ id: 'before', treatmentId: 'visit', takenAt: toTimestamp('2026-11-01') }),
-  buildPhoto({
-    id: 'after',
-    treatmentId: 'visit',
-    kind: 'after',
-    zoneId: 'forehead',
-    takenAt: toTimestamp('2026-11-15'),
-  }),
-];
-
-const getImages = () => screen.UNSAFE_getAllByType(Image);
-const listImageUris = () => getImages().map((image) => image.props.source.uri);
-const listTileLabels = () =>
-  screen
-    .queryAllByRole('button', { name: / photo, / })
-    .map((tile) => tile.props.accessibilityLabel);
-
-async function pressRadio(user, name) {
-  await user.press(screen.getByRole('radio', { name }));
-  await settleApp();
-}
+import { chooseRadio } from '../formActions';
+import {
+  BEFORE_LABEL,
+  AFTER_LABEL,
+  toTimestamp,
+  treatments,
+  photos,
+  getImages,
+  listTileLabels,
+} from '../photoScreens';
+import { renderApp } from '../renderApp';
+import { chooseOption, pressButton } from '../screenActions';
 
 describe('adding a photo', () => {
   async function openAddSheet(url = '/photos') {
@@ -50,7 +26,7 @@ describe('adding a photo', () => {
     const { user, services } = await openAddSheet();
     services.imagePicker.takenAt = toTimestamp('2026-11-15');
 
-    await pressRadio(user, 'After');
+    await chooseRadio(user, 'After');
     await chooseOption(user, 'Zone', 'Forehead');
     await pressButton(user, 'Choose from library');
 
@@ -219,126 +195,4 @@ describe('without premium', () => {
 
     expect(services.files.privateFiles.has('images/receipt.jpg')).toBe(false);
   });
-});
-
-describe('the viewer', () => {
-  const openViewer = () => renderApp({ url: '/photos/before', treatments, photos });
-
-  it('retags and redates the photo', async () => {
-    const { user, services } = await openViewer();
-
-    await pressButton(user, 'Edit');
-    await pressRadio(user, 'After');
-    await chooseOption(user, 'Zone', 'Glabella');
-    await chooseDate(user, services, 'Date taken', '2026-11-04');
-    await pressButton(user, 'Save');
-
-    expect(screen.getByText('3 days after · Glabella')).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'After' })).toBeOnTheScreen();
-  });
-
-  it('shows the next photo of the visit after a swipe', async () => {
-    await openViewer();
-
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('imageSwipe'), [{ translationX: -100 }]),
-    );
-
-    expect(screen.getByText('November 15, 2026')).toBeOnTheScreen();
-  });
-
-  it('keeps the photo and explains when deleting fails', async () => {
-    const { user, services } = await openViewer();
-    services.storage.setItem = () => Promise.reject(new Error('no space left on device'));
-
-    await pressButton(user, 'Delete');
-    await pressButton(user, 'Delete photo');
-
-    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
-    expect(services.files.privateFiles.has('images/before.jpg')).toBe(true);
-  });
-});
-
-describe('the compare view', () => {
-  async function openComparison() {
-    const app = await renderApp({ url: '/photos', treatments, photos });
-    await pressButton(app.user, 'Compare photos of Nov 1, 2026');
-    return app;
-  }
-
-  it('labels each side with its date and the days since treatment', async () => {
-    await openComparison();
-
-    expect(screen.getByRole('radio', { name: `Left photo: ${BEFORE_LABEL}` })).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: `Right photo: ${AFTER_LABEL}` })).toBeOnTheScreen();
-  });
-
-  it('lets a screen reader move the divider', async () => {
-    await openComparison();
-
-    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
-
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-      text: '60% left photo, 40% right photo',
-    });
-  });
-
-  it('has no divider side by side', async () => {
-    const { user } = await openComparison();
-
-    await pressRadio(user, 'Side by side');
-
-    expect(screen.queryByRole('adjustable')).toBeNull();
-  });
-
-  it('replaces the selected side with a photo from the strip', async () => {
-    const { user } = await openComparison();
-
-    await pressRadio(user, BEFORE_LABEL);
-
-    expect(screen.getByRole('radio', { name: `Right photo: ${BEFORE_LABEL}` })).toBeOnTheScreen();
-  });
-});
-
-describe('after the document directory moves and one file is missing', () => {
-  let user;
-
-  beforeEach(async () => {
-    const services = createTestServices({ treatments, photos });
-    services.files.getPrivateUri = (path) => `file:///moved/${path}`;
-    services.files.privateFiles.delete('images/after.jpg');
-    ({ user } = await renderApp({ services, url: '/photos' }));
-    // The native view reports a file that it cannot open.
-    await act(async () => getImages()[1].props.onError({ error: 'file does not exist' }));
-  });
-
-  it('loads the other photo from the new directory', () => {
-    expect(listImageUris()).toEqual(['file:///moved/images/before.jpg']);
-  });
-
-  it('shows a placeholder for the missing photo', () => {
-    expect(screen.getByRole('button', { name: AFTER_LABEL })).toHaveTextContent(/Image not found/);
-  });
-
-  it('deletes the missing photo and returns to the timeline', async () => {
-    await pressButton(user, AFTER_LABEL);
-    await pressButton(user, 'Delete');
-    await pressButton(user, 'Delete photo');
-
-    expect(listTileLabels()).toEqual([BEFORE_LABEL]);
-  });
-});
-
-it.each([
-  '/photos?visit=unknown',
-  '/photos?zone=unknown',
-  '/photos/unknown',
-  '/photos/compare?left=before',
-  '/photos/receipt?visit=visit',
-])('shows the not-found screen for %s', async (url) => {
-  await renderApp({ url, treatments, photos });
-
-  expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { toCalendarDate } from '@/engine/calendarDate';
-import { formatCount, formatDate } from '@/engine/format';
+import { formatCount, formatDateOrToday } from '@/engine/format';
 import { selectLogSummary, selectVisitCountSinceBackup } from '@/state/backupSelectors';
 import { useAppSelector } from '@/state/hooks';
 import { selectLocale, selectSettings, selectToday } from '@/state/selectors';
@@ -19,7 +19,7 @@ export function LastBackupCard(): ReactElement {
   const summary = useAppSelector(selectLogSummary);
   const changedVisitCount = useAppSelector(selectVisitCountSinceBackup);
   const date = lastBackupAt && toCalendarDate(new Date(lastBackupAt));
-  const dateLabel = date && (date === today ? 'Today' : formatDate(date, locale));
+  const dateLabel = date && formatDateOrToday(date, locale, today);
 
   return (
     <Card>

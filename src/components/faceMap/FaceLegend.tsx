@@ -6,11 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { FACE_MAP_STYLES } from '@/constants/faceMapStyles';
 import { useScheme } from '@/constants/theme';
 import { ZONE_STATE_LABELS } from '@/engine/zoneStatus';
-import type { TreatedZoneState } from '@/types/zone';
+import { TREATED_ZONE_STATES } from '@/types/zone';
 
 import { HatchPattern } from './FaceDrawing';
 
-const STATES: TreatedZoneState[] = ['fresh', 'fading', 'wornOff'];
 const SWATCH = { cx: 7, cy: 7, r: 6 };
 
 export function FaceLegend(): ReactElement {
@@ -18,7 +17,7 @@ export function FaceLegend(): ReactElement {
   const hatchId = useId();
   return (
     <Row wrap gap="lg" justify="center">
-      {STATES.map((state) => (
+      {TREATED_ZONE_STATES.map((state) => (
         <Row key={state} gap="xs">
           <Svg aria-hidden width={14} height={14}>
             <Circle {...SWATCH} {...zones[state]} strokeWidth={1} />

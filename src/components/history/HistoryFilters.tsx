@@ -5,11 +5,10 @@ import type { Option } from '@/components/ui/option';
 import { SelectChip } from '@/components/ui/SelectChip';
 import { Row } from '@/components/ui/Stacks';
 import { SPACING } from '@/constants/layout';
-import { groupBy } from '@/engine/collections';
 import type { HistoryFilter } from '@/engine/history';
 import { sortProducts } from '@/engine/products';
 import { listProviderOptions } from '@/engine/providerOptions';
-import { formatZoneList, getAreaZoneIds, getZone, isZoneId } from '@/engine/zones';
+import { formatZoneList, getAreaZoneIds, groupByArea, isZoneId } from '@/engine/zones';
 import { useAppSelector } from '@/state/hooks';
 import { selectProviders, selectUsedProducts, selectZoneStatuses } from '@/state/selectors';
 
@@ -47,11 +46,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
     value: product.id,
     label: product.brandName,
   }));
-  const statusesByArea = groupBy(
-    useAppSelector(selectZoneStatuses),
-    ({ zoneId }) => getZone(zoneId).area,
-  );
-  const zoneOptions = [...statusesByArea.values()].map(([{ zoneId }]) => ({
+  const zoneOptions = groupByArea(useAppSelector(selectZoneStatuses)).map(([{ zoneId }]) => ({
     value: zoneId,
     label: formatZoneList(getAreaZoneIds(zoneId)),
   }));

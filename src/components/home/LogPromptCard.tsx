@@ -4,7 +4,7 @@ import { useLogTreatment } from '@/components/hooks/useLogTreatment';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stacks';
-import { Text } from '@/components/ui/Text';
+import { TitleAndMessage } from '@/components/ui/TitleAndMessage';
 import type { ZoneId } from '@/types/zone';
 
 interface LogPromptCardProps {
@@ -19,14 +19,7 @@ export function LogPromptCard({ title, message, zoneId }: LogPromptCardProps): R
   return (
     <Card>
       <Column gap="lg">
-        <Column gap="xs">
-          <Text role="heading" variant="subtitle" align="center">
-            {title}
-          </Text>
-          <Text tone="subtle" align="center">
-            {message}
-          </Text>
-        </Column>
+        <TitleAndMessage title={title} message={message} />
         <Button label="Log treatment" icon="add" onPress={() => logTreatment({ zone: zoneId })} />
       </Column>
     </Card>

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Stacks';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
-import { listRecordsInCurrency, sumCents } from '@/engine/insights/spend';
+import { listRecordsInCurrency } from '@/engine/insights/spend';
+import { sumCents } from '@/engine/totals';
 import { useAppSelector } from '@/state/hooks';
 import { selectVisitYears } from '@/state/insightsSelectors';
 

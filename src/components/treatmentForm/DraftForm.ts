@@ -12,7 +12,7 @@ export interface DraftForm {
   updateDraft(change: (draft: VisitDraft, format: NumberFormat) => Partial<VisitDraft>): void;
   /** Notes the row whose lot number is being typed, for `applyTypedLot`. */
   setTypedLotIndex(rowIndex: number): void;
-  /** Copies the lot number that was just typed to the other rows of its product. `updateDraft` does so too. */
+  /** Copies the lot number just typed to its product's other rows, as `updateDraft` also does. */
   applyTypedLot(): void;
 }
 

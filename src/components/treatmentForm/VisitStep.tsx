@@ -6,7 +6,7 @@ import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { Column, Row } from '@/components/ui/Stacks';
 import { TextField } from '@/components/ui/TextField';
-import { formatDate } from '@/engine/format';
+import { formatDateOrToday } from '@/engine/format';
 import { useAppSelector } from '@/state/hooks';
 import { selectLocale, selectToday } from '@/state/selectors';
 import { MIN_VISIT_DATE } from '@/types/limits';
@@ -58,7 +58,7 @@ export const VisitStep = memo(function VisitStep({
           <DateField
             label="Date"
             value={date.value}
-            valueText={date.value === today ? 'Today' : formatDate(date.value, locale)}
+            valueText={formatDateOrToday(date.value, locale, today)}
             minDate={MIN_VISIT_DATE}
             maxDate={maxDate}
             hasError={dateState.invalid}

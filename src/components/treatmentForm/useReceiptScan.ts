@@ -18,9 +18,7 @@ export interface ReceiptScan {
   scanImage(uri: string): Promise<void>;
 }
 
-/** A failed deletion is harmless: the next launch clears the cache. */
-function ignoreError(): void {}
-
+/** A failed deletion of the image is ignored, because the next launch clears the cache. */
 export function useReceiptScan(): ReceiptScan {
   const { files, receiptReader, system } = useServices();
   const store = useAppStore();
@@ -38,7 +36,7 @@ export function useReceiptScan(): ReceiptScan {
 
   useEffect(() => {
     if (receiptUri === null) return;
-    return () => void files.deleteCacheFile(receiptUri).catch(ignoreError);
+    return () => void files.deleteCacheFile(receiptUri).catch(() => undefined);
   }, [files, receiptUri]);
 
   async function scanImage(uri: string): Promise<void> {
@@ -49,7 +47,7 @@ export function useReceiptScan(): ReceiptScan {
     const receipt = parseReceipt(lines, { locale, today: selectToday(state) });
     if (!isMounted.current || !isReceiptUsable(receipt)) {
       setStatus('unreadable');
-      await files.deleteCacheFile(uri).catch(ignoreError);
+      await files.deleteCacheFile(uri).catch(() => undefined);
       return;
     }
     const context = {

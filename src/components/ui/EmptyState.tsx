@@ -6,7 +6,7 @@ import { createStyleHook } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stacks';
-import { Text } from './Text';
+import { TitleAndMessage } from './TitleAndMessage';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -26,12 +26,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           <Icon name={icon} size={32} />
         </View>
       </View>
-      <Text role="heading" variant="subtitle" align="center">
-        {title}
-      </Text>
-      <Text tone="subtle" align="center">
-        {message}
-      </Text>
+      <TitleAndMessage title={title} message={message} />
       <Column gap="sm" style={styles.actions}>
         {children}
       </Column>

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DateField } from '@/components/ui/DateField';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { getLastRecord } from '@/engine/countdowns';
-import { formatDate } from '@/engine/format';
+import { formatDateOrToday } from '@/engine/format';
 import { getObservedDurationDays } from '@/engine/zoneDetail';
 import { getAreaZoneIds } from '@/engine/zones';
 import type { CountdownGroup } from '@/engine/zoneStatus';
@@ -77,7 +77,7 @@ export function WornOffSheet({ sides, isOpen, onClose }: WornOffSheetProps): Rea
       <DateField
         label="Worn off on"
         value={endedOn}
-        valueText={endedOn === today ? 'Today' : formatDate(endedOn, locale)}
+        valueText={formatDateOrToday(endedOn, locale, today)}
         minDate={getLastRecord(countdown.records).date}
         maxDate={today}
         onChange={setChosenDate}

@@ -1,5 +1,5 @@
-import { buildDraft } from '../../../test/buildDraft';
 import { changeCurrency, changePriceMode, getRowPrices } from './prices';
+import { buildDraft } from '../../../test/buildDraft';
 
 const perUnit = (rows, rateText = '12') =>
   buildDraft({ priceMode: 'perUnit', rateTexts: { botox_units: rateText }, rows });

@@ -1,6 +1,6 @@
+import { getMaxDate, validateDraft } from './validateDraft';
 import { buildDraft } from '../../../test/buildDraft';
 import { TODAY } from '../../../test/builders';
-import { getMaxDate, validateDraft } from './validateDraft';
 
 const listErrorPaths = (fields) => [
   ...validateDraft(buildDraft(fields), { locale: 'en-US', maxDate: TODAY }).keys(),

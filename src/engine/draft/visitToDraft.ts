@@ -1,10 +1,9 @@
 import type { CalendarDate } from '@/types/primitives';
 
-import { sumBy } from '../collections';
 import { FALLBACK_CURRENCY } from '../document';
-import { splitAmount, splitEqually, sumAmounts } from '../split';
+import { sumCents } from '../totals';
 import type { Visit, ZoneRecord } from '../visits';
-import { groupPairs, isProfileZone } from '../zones';
+import { isProfileZone } from '../zones';
 import {
   createDraft,
   createRow,
@@ -13,41 +12,7 @@ import {
   type DraftRow,
   type VisitDraft,
 } from './draft';
-import { getAmountError, getPriceLimitError } from './fieldErrors';
-
-type RecordGroup = [ZoneRecord, ...ZoneRecord[]];
-
-function getTotalAmount(group: RecordGroup): number | null {
-  return group[0].amount === null ? null : sumAmounts(group.map((record) => record.amount ?? 0));
-}
-
-function getTotalCents(group: RecordGroup): number {
-  return sumBy(group, (record) => record.priceCents);
-}
-
-/** True when saving one combined row would store the same values as `group`. */
-function canShareRow(group: RecordGroup, locale: string): boolean {
-  const amount = getTotalAmount(group);
-  const cents = getTotalCents(group);
-  const amounts = amount === null ? group.map(() => null) : splitAmount(amount, group.length);
-  const prices = splitEqually(cents, group.length);
-  return (
-    group.every(
-      (record, index) => record.amount === amounts[index] && record.priceCents === prices[index],
-    ) &&
-    (amount === null || !getAmountError(formatAmountText(amount, locale), locale)) &&
-    !getPriceLimitError(cents, { currency: group[0].currency, locale })
-  );
-}
-
-/** Joins the sides of a pair that were treated alike; every other record is a group of one. */
-export function groupRecordsByRow(records: readonly ZoneRecord[], locale: string): RecordGroup[] {
-  const getMergeKey = ({ productId, unitType, lotNumber }: ZoneRecord): string =>
-    JSON.stringify([productId, unitType, lotNumber]);
-  return groupPairs(records, getMergeKey).flatMap((group): RecordGroup[] =>
-    canShareRow(group, locale) ? [group] : group.map((record) => [record]),
-  );
-}
+import { getTotalAmount, groupRecordsByRow } from './recordGroups';
 
 function buildRows(records: readonly ZoneRecord[], locale: string): DraftRow[] {
   return groupRecordsByRow(records, locale).map((group) => {
@@ -58,7 +23,7 @@ function buildRows(records: readonly ZoneRecord[], locale: string): DraftRow[] {
       unitType,
       amountText: formatAmountText(getTotalAmount(group), locale),
       isAmountUnknown: amount === null,
-      priceText: formatPriceText(getTotalCents(group), { currency, locale }),
+      priceText: formatPriceText(sumCents(group), { currency, locale }),
       lotNumber: lotNumber ?? '',
     });
   });

@@ -4,9 +4,10 @@ import { buildCsv } from './csv';
 import { renderReportHtml } from './reportHtml';
 import { buildTreatment, deriveLog } from '../../../test/builders';
 import { deriveReport } from '../../../test/deriveReport';
-import { listRecordsInCurrency, sumCents } from '../insights/spend';
+import { listRecordsInCurrency } from '../insights/spend';
 import { getAverageIntervalDays } from '../insights/visitInterval';
 import { sumAmountsByZone } from '../insights/zoneAmounts';
+import { sumCents } from '../totals';
 
 /** What Insights, the PDF and the CSV each say about one log. */
 function deriveOutputs(treatmentFields, { currency = 'USD', ...tables } = {}) {

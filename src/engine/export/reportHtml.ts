@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 
 import { REPORT_CSS } from '@/constants/reportStyles';
-import type { TreatedZoneState } from '@/types/zone';
+import { TREATED_ZONE_STATES } from '@/types/zone';
 
 import { ZONE_STATE_LABELS } from '../zoneStatus';
 import {
@@ -14,7 +14,6 @@ import {
 } from './report';
 import { renderFaceSvg, renderMarkSvg, renderSwatchSvg } from './reportSvg';
 
-const STATES = Object.keys(ZONE_STATE_LABELS) as TreatedZoneState[];
 const MISSING_VALUE = '—';
 
 const SIDE_LABELS = '<span class="side left">Left</span><span class="side right">Right</span>';
@@ -39,7 +38,7 @@ ${renderFaceSvg(view, zoneStates)}${view === 'front' ? SIDE_LABELS : ''}
 <figcaption>${caption}</figcaption>
 </figure>`,
   );
-  const legend = STATES.map(
+  const legend = TREATED_ZONE_STATES.map(
     (state) => `<span>${renderSwatchSvg(state)}${ZONE_STATE_LABELS[state]}</span>`,
   );
   return `<div class="map">

@@ -1,19 +1,15 @@
 import type { CalendarDate } from '@/types/primitives';
 
-import { getUniqueValues, groupBy, sumBy } from '../collections';
-import { getBrandLabel } from '../totals';
+import { getUniqueValues, groupBy } from '../collections';
+import { getBrandLabel, sumCents } from '../totals';
 import type { Visit, ZoneRecord } from '../visits';
-import { formatZoneList, getZone } from '../zones';
+import { formatZoneList, groupByArea } from '../zones';
 import { getMonthStart } from './period';
 
 export interface SpendGroup {
   label: string;
   cents: number;
   records: ZoneRecord[];
-}
-
-export function sumCents(records: readonly ZoneRecord[]): number {
-  return sumBy(records, (record) => record.priceCents);
 }
 
 /** The currencies of `visits`: `preferredCurrency` first, then the most recently used. */
@@ -55,7 +51,7 @@ export function sumSpendByBrand(records: readonly ZoneRecord[]): SpendGroup[] {
 
 /** The two sides of a pair form one group. */
 export function sumSpendByZone(records: readonly ZoneRecord[]): SpendGroup[] {
-  return [...groupBy(records, (record) => getZone(record.zoneId).area).values()]
+  return groupByArea(records)
     .map((group) => buildGroup(formatZoneList(group.map((record) => record.zoneId)), group))
     .sort(compareLargestFirst);
 }

@@ -1,8 +1,8 @@
 import { groupBy } from '../collections';
 import { formatEachSide, joinSides } from '../sides';
-import { formatDoseTotals, sumDoses } from '../totals';
+import { formatDoseTotals, MISSING_AMOUNTS_TEXT, sumDoses } from '../totals';
 import type { Visit, ZoneRecord } from '../visits';
-import { compareZoneIds, formatZoneList, getZone } from '../zones';
+import { compareZoneIds, formatZoneList, groupByArea } from '../zones';
 
 interface ProductAmount {
   productId: string;
@@ -27,7 +27,7 @@ function buildProductAmount(records: [ZoneRecord, ...ZoneRecord[]], locale: stri
   const amountText = formatTotal(records, locale);
   if (amountText === '') return { ...product, amountText: 'Amount unknown', note: null };
   if (sumDoses(records).hasMissingAmount) {
-    return { ...product, amountText, note: 'Some amounts are missing' };
+    return { ...product, amountText, note: MISSING_AMOUNTS_TEXT };
   }
   const sides = formatEachSide(records, (sideRecords) => formatTotal(sideRecords, locale));
   return { ...product, amountText, note: sides && joinSides(sides) };
@@ -36,7 +36,7 @@ function buildProductAmount(records: [ZoneRecord, ...ZoneRecord[]], locale: stri
 /** In catalogue order; the two sides of a pair form one entry. */
 export function sumAmountsByZone(visits: readonly Visit[], locale: string): ZoneAmounts[] {
   const records = visits.flatMap((visit) => visit.records);
-  return [...groupBy(records, (record) => getZone(record.zoneId).area).values()]
+  return groupByArea(records)
     .sort(([first], [second]) => compareZoneIds(first.zoneId, second.zoneId))
     .map((areaRecords) => ({
       label: formatZoneList(areaRecords.map((record) => record.zoneId)),

@@ -83,7 +83,7 @@ export function createPlayBilling(play: PlayBillingModule, clock: Pick<System, '
       if (!plan || purchase.state !== 'purchased' || purchase.isSuspended) continue;
       // Play refunds a purchase that stays unacknowledged for 3 days. Every check retries.
       if (!purchase.isAcknowledged) {
-        play.acknowledgePurchase(purchase.purchaseToken).catch(() => {});
+        play.acknowledgePurchase(purchase.purchaseToken).catch(() => undefined);
       }
       const expiresAt = estimateExpiry(plan, purchase.purchaseTime, clock.getNow()).toISOString();
       entitlements.push({ isPremium: true, productId: plan.productId, expiresAt });

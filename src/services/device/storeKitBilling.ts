@@ -64,7 +64,7 @@ export function createStoreKitBilling(
       .then((verified) =>
         Promise.all(verified.map(({ transactionId }) => storeKit.finishTransaction(transactionId))),
       )
-      .catch(() => {});
+      .catch(() => undefined);
   }
 
   async function getOffers(): Promise<Offer[]> {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Hero } from '@/components/ui/Hero';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Stacks';
-import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/constants/theme';
+
+import { Hero } from './Hero';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stacks';
+import { TitleAndMessage } from './TitleAndMessage';
 
 interface ScreenIntroProps {
   icon: IconName;
@@ -14,7 +15,7 @@ interface ScreenIntroProps {
   message: string;
 }
 
-/** The hero of the App lock and Privacy screens. */
+/** A hero that introduces a screen with an icon and a sentence. */
 export function ScreenIntro({ icon, title, message }: ScreenIntroProps): ReactElement {
   const styles = useStyles();
   return (
@@ -23,12 +24,7 @@ export function ScreenIntro({ icon, title, message }: ScreenIntroProps): ReactEl
         <View style={styles.disc}>
           <Icon name={icon} size={32} />
         </View>
-        <Text role="heading" variant="subtitle" align="center">
-          {title}
-        </Text>
-        <Text tone="subtle" align="center">
-          {message}
-        </Text>
+        <TitleAndMessage title={title} message={message} />
       </Column>
     </Hero>
   );

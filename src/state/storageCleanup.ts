@@ -25,7 +25,7 @@ async function deleteUnreferencedFiles(files: FileStore, document: LogDocument):
  * Deletes whatever the loaded document does not account for, which also completes an interrupted
  * change. Resolves to false when something remains. Never rejects.
  */
-export function runHousekeeping(): AppThunk<Promise<boolean>> {
+export function cleanUpStorage(): AppThunk<Promise<boolean>> {
   return (_dispatch, getState, { services: { files, notifications }, enqueueWrite }) =>
     enqueueWrite(async () => {
       const { document } = getState();
