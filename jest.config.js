@@ -32,6 +32,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a file transforms every route, which is slow without a cache.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { findChromium } from './scripts/findChromium';
 
@@ -7,6 +8,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 8093);
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -30,7 +30,9 @@ export async function openScreenCase(page, { prepare, ...options }) {
 /** The preview has no system font scale, so this doubles the computed size of all text. */
 export async function enlargeText(page) {
   await page.evaluate(() => {
-    const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')];
+    const elements = [
+      ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
+    ];
     const sizes = elements.map((element) => {
       const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
       return { element, fontSize, lineHeight, fontFamily };

@@ -7,7 +7,7 @@ const DEVICES = {
   large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
 };
 
-const COLOR_SCHEME_DELAY_MS = 250;
+const RENDER_DELAY_MS = 250;
 
 // Select with --grep, for example: npm run screenshots -- --grep "medium home"
 for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
@@ -22,11 +22,12 @@ for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
 
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(COLOR_SCHEME_DELAY_MS);
+        await page.waitForTimeout(RENDER_DELAY_MS);
         await saveScreenshot(colorScheme);
       }
       if (deviceName === 'medium') {
         await enlargeText(page);
+        await page.waitForTimeout(RENDER_DELAY_MS);
         await saveScreenshot('text200');
       }
     });

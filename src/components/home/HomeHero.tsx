@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FaceLegend } from '@/components/faceMap/FaceLegend';
 import { FaceMap } from '@/components/faceMap/FaceMap';
 import { FaceViewControl } from '@/components/faceMap/FaceViewControl';
-import { TabHeader } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
-import { Column } from '@/components/ui/Stacks';
+import { Column, Row } from '@/components/ui/Stacks';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { FACE_HEIGHT, FACE_WIDTH } from '@/data/faceGeometry';
 import { useAppSelector } from '@/state/hooks';
@@ -33,12 +33,12 @@ export function HomeHero({ view, onViewChange }: HomeHeroProps): ReactElement {
   );
   return (
     <Hero isOverlapped>
-      <Column style={styles.header}>
-        <TabHeader
-          title="Evenfall"
-          action={<FaceViewControl isSunken isCompact value={view} onChange={onViewChange} />}
-        />
-      </Column>
+      <Row wrap justify="space-between" style={styles.header}>
+        <Text role="heading" variant="subtitle">
+          Evenfall
+        </Text>
+        <FaceViewControl isSunken isCompact value={view} onChange={onViewChange} />
+      </Row>
       <Column gap="sm" style={styles.content}>
         <FaceMap
           hasHalo
@@ -55,6 +55,6 @@ export function HomeHero({ view, onViewChange }: HomeHeroProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { marginHorizontal: -SPACING.gutter },
+  header: { paddingVertical: 6, columnGap: SPACING.sm },
   content: { paddingBottom: SPACING.md },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Stacks';
+import { Column, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { CountdownRing } from '@/components/zone/CountdownRing';
 import { SPACING } from '@/constants/layout';
@@ -17,7 +17,7 @@ import { selectLocale, selectToday, selectUpcomingGroups } from '@/state/selecto
 
 function CardText({ title, caption }: { title: string; caption: string }): ReactElement {
   return (
-    <Column fill>
+    <Column style={styles.text}>
       <Text variant="overline" tone="accent">
         Next to fade
       </Text>
@@ -52,16 +52,25 @@ export function NextToFadeCard(): ReactElement {
       : `wears off ${formatShortDate(countdown.wearOffDate, locale, today)}`;
   return (
     <Card onPress={() => router.push(`/zone/${countdown.zoneId}`)} style={styles.card}>
-      <CountdownRing countdown={countdown} />
-      <CardText
-        title={formatZoneList(group.map(({ zoneId }) => zoneId))}
-        caption={`${formatProductNames(listGroupRecords(group))} · ${dateText}`}
-      />
+      <Row fill wrap gap="md">
+        <CountdownRing countdown={countdown} />
+        <CardText
+          title={formatZoneList(group.map(({ zoneId }) => zoneId))}
+          caption={`${formatProductNames(listGroupRecords(group))} · ${dateText}`}
+        />
+      </Row>
       <Icon name="chevron-forward" size={18} tone="subtle" />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: SPACING.lg },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.lg,
+  },
+  // Large text enlarges the ring, and the text then wraps below it.
+  text: { flexGrow: 1, flexBasis: '60%' },
 });

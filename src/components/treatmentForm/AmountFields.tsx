@@ -27,7 +27,7 @@ export function AmountFields({ index, row, title }: RowFieldProps): ReactElement
     <>
       <TextField
         isOnCard
-        label={product?.category === 'neurotoxin' ? 'Units' : 'Amount'}
+        label={row.unitType === 'units' ? 'Units' : 'Amount'}
         accessibilityLabel={`${title} amount`}
         inputMode="decimal"
         selectTextOnFocus

@@ -12,6 +12,8 @@ import { selectLocale, selectProducts } from '@/state/selectors';
 
 import { useDraftForm } from './DraftForm';
 
+const MAX_LARGE_PRICE_LENGTH = 7;
+
 function Totals(): ReactElement {
   const { control } = useDraftForm();
   const products = useAppSelector(selectProducts);
@@ -22,7 +24,9 @@ function Totals(): ReactElement {
   });
   return (
     <Column fill accessible role="status" aria-label={`Total ${priceText}. ${doseText}`}>
-      <Text variant="subtitle">{priceText}</Text>
+      <Text variant={priceText.length > MAX_LARGE_PRICE_LENGTH ? 'section' : 'subtitle'}>
+        {priceText}
+      </Text>
       <Text variant="caption" tone="subtle" numberOfLines={2}>
         {doseText || 'Total so far'}
       </Text>

@@ -1,10 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-
-import { SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
 
 import { useFillAnimation } from './useFillAnimation';
 
@@ -29,9 +26,8 @@ export function ProgressRing({
   trackColor,
   children,
 }: ProgressRingProps): ReactElement {
-  // In a row, Yoga derives the height from `aspectRatio` and clips taller content.
-  const fontScale = Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_FONT_SCALE);
-  const diameter = (size - 2 * SPACING.sm) * fontScale + 2 * SPACING.sm;
+  const [contentDiagonal, setContentDiagonal] = useState(0);
+  const diameter = Math.max(size, contentDiagonal + STROKE_WIDTH);
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
@@ -58,11 +54,19 @@ export function ProgressRing({
           )}
         </Svg>
       </View>
-      {children}
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setContentDiagonal(Math.hypot(layout.width, layout.height))
+        }
+        style={styles.content}
+      >
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  content: { alignItems: 'center' },
 });

@@ -75,7 +75,7 @@ const useStyles = createStyleHook((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.tile,
   },
   selected: { backgroundColor: colors.surface, boxShadow: `0 1px 4px ${colors.shadow}` },

@@ -40,10 +40,11 @@ const useStyles = createStyleHook((colors) => ({
   content: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     minHeight: 36,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

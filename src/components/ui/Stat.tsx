@@ -8,12 +8,14 @@ interface StatProps {
   label: string;
   value: string;
   caption: string;
+  /** Sizes the column to its text, which must be short. The other stat takes the rest. */
+  fitsContent?: boolean;
 }
 
 /** A labelled figure that shares a row with another. */
-export function Stat({ label, value, caption }: StatProps): ReactElement {
+export function Stat({ label, value, caption, fitsContent = false }: StatProps): ReactElement {
   return (
-    <Column accessible style={styles.stat}>
+    <Column accessible style={[styles.stat, !fitsContent && styles.flexible]}>
       <Text variant="overline" tone="accent">
         {label}
       </Text>
@@ -25,4 +27,7 @@ export function Stat({ label, value, caption }: StatProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 } });
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  flexible: { flexBasis: 140 },
+});

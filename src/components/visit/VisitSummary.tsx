@@ -56,6 +56,7 @@ export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
       <Card>
         <Row wrap gap="lg" align="flex-start">
           <Stat
+            fitsContent
             label="Amount"
             value={formatDoseTotals(doseTotals, locale).join(' · ') || '—'}
             caption={
@@ -77,5 +78,5 @@ export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingBottom: SPACING.sm },
-  heroText: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingBottom: SPACING.sm },
+  heroText: { flexGrow: 1, flexShrink: 1, minWidth: 120, paddingBottom: SPACING.sm },
 });

@@ -32,6 +32,7 @@ export function ZoneSummary({ status }: { status: ZoneStatus }): ReactElement {
           caption={`${formatProductNames(records)} · ${formatDay(records[0].date)}`}
         />
         <Stat
+          fitsContent
           label={endedOn ? 'Wore off' : 'Estimated wear-off'}
           value={formatDay(wearOffDate)}
           caption={endedOn ? 'As you reported' : getReminderText()}
