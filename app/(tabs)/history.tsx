@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 
 import { HistoryFilters } from '@/components/history/HistoryFilters';
 import { VisitList } from '@/components/history/VisitList';
@@ -66,7 +66,9 @@ function FilteredHistory(): ReactElement {
   );
 }
 
-export default function HistoryScreen(): ReactElement {
+function HistoryScreen(): ReactElement {
   const hasVisits = useAppSelector((state) => selectVisits(state).length > 0);
   return hasVisits ? <FilteredHistory /> : <EmptyHistory />;
 }
+
+export default memo(HistoryScreen);

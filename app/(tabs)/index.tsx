@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { ProfileBanner } from '@/components/faceMap/ProfileBanner';
 import { HomeActions } from '@/components/home/HomeActions';
@@ -15,7 +15,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectTreatmentCount } from '@/state/selectors';
 import type { FaceView } from '@/types/zone';
 
-export default function HomeScreen(): ReactElement {
+function HomeScreen(): ReactElement {
   const [view, setView] = useState<FaceView>('front');
   const hasTreatments = useAppSelector(selectTreatmentCount) > 0;
 
@@ -48,3 +48,5 @@ export default function HomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+export default memo(HomeScreen);

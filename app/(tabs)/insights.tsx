@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useLogTreatment } from '@/components/hooks/useLogTreatment';
 import { FullInsights } from '@/components/insights/FullInsights';
@@ -25,9 +25,11 @@ function EmptyInsights(): ReactElement {
   );
 }
 
-export default function InsightsScreen(): ReactElement {
+function InsightsScreen(): ReactElement {
   const hasVisits = useAppSelector((state) => selectTreatmentCount(state) > 0);
   const windowDays = useAppSelector((state) => selectAccess(state).insightsWindowDays);
   if (!hasVisits) return <EmptyInsights />;
   return windowDays === null ? <FullInsights /> : <RecentInsights windowDays={windowDays} />;
 }
+
+export default memo(InsightsScreen);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { RADII } from '@/constants/layout';
 import { createStyleHook } from '@/constants/theme';
 import { chooseView } from '@/engine/faceMap';
@@ -16,7 +17,9 @@ export function FaceThumbnail({ zoneIds }: { zoneIds: ZoneId[] }): ReactElement 
   const appearances = new Map(zoneIds.map((zoneId) => [zoneId, 'selected' as const]));
   return (
     <View style={useStyles().thumbnail}>
-      <FaceDrawing view={view} appearances={appearances} isThumbnail />
+      <Deferred>
+        <FaceDrawing view={view} appearances={appearances} isThumbnail />
+      </Deferred>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -48,8 +49,6 @@ export function PeriodInsights({
     currencies.find((code) => code === chosenCurrency) ?? currencies[0] ?? defaultCurrency;
   const records = useMemo(() => listRecordsInCurrency(visits, currency), [visits, currency]);
   const totalText = formatMoney({ cents: sumCents(records), currency }, locale);
-  // False only for the first render, which keeps the lower sections out of the tab switch.
-  const canRenderLowerSections = useDeferredValue(true, false);
 
   return (
     <>
@@ -82,16 +81,16 @@ export function PeriodInsights({
         )}
       </Card>
       <VisitStats visits={visits} overallIntervalDays={overallIntervalDays} />
-      {canRenderLowerSections && (
-        <Breakdowns visits={visits} records={records} currency={currency} />
-      )}
-      {canRenderLowerSections && year !== undefined && (
-        <Section title="By year">
-          <Card>
-            <YearChart key={year} currency={currency} initialYear={year} />
-          </Card>
-        </Section>
-      )}
+      <Breakdowns visits={visits} records={records} currency={currency} />
+      <Deferred>
+        {year !== undefined && (
+          <Section title="By year">
+            <Card>
+              <YearChart key={year} currency={currency} initialYear={year} />
+            </Card>
+          </Section>
+        )}
+      </Deferred>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 
 import { useCommit } from '@/components/hooks/useCommit';
 import { Banner } from '@/components/ui/Banner';
+import { Deferred } from '@/components/ui/Deferred';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { StackHeader } from '@/components/ui/Header';
@@ -87,7 +88,9 @@ export function TreatmentForm({ initialDraft, original, notice }: FormStart): Re
           <ZonesStep />
         </View>
         <View onLayout={layouts.recordDetailsLayout}>
-          <DetailsStep onRowLayout={layouts.recordRowOffset} />
+          <Deferred>
+            <DetailsStep onRowLayout={layouts.recordRowOffset} />
+          </Deferred>
         </View>
       </Screen>
       <DraftGuard initialDraft={initialDraft} isSaved={isSaved} />
