@@ -45,7 +45,8 @@ function FilteredHistory(): ReactElement {
   if (matchingVisits.length > 0) {
     return (
       <ScreenFrame header={header}>
-        <VisitList visits={matchingVisits} />
+        {/* A new filter starts a new list, scrolled to the top. */}
+        <VisitList key={JSON.stringify(filter)} visits={matchingVisits} />
       </ScreenFrame>
     );
   }

@@ -51,7 +51,7 @@ export function VisitList({ visits }: { visits: Visit[] }): ReactElement {
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      initialNumToRender={6}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={5}
       contentContainerStyle={useContentStyle(true)}
