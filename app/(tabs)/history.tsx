@@ -3,7 +3,7 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 
 import { HistoryFilters } from '@/components/history/HistoryFilters';
 import { VisitList } from '@/components/history/VisitList';
-import { useLogTreatment } from '@/components/hooks/useLogTreatment';
+import { LogTreatmentButton } from '@/components/treatmentForm/LogTreatmentButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
@@ -14,7 +14,6 @@ import { useAppSelector } from '@/state/hooks';
 import { selectVisits } from '@/state/selectors';
 
 function EmptyHistory(): ReactElement {
-  const logTreatment = useLogTreatment();
   return (
     <Screen isTab header={<TabHeader title="History" />}>
       <EmptyState
@@ -22,7 +21,7 @@ function EmptyHistory(): ReactElement {
         title="No visits yet"
         message="Every visit you log appears here, with what you had and what it cost."
       >
-        <Button label="Log treatment" icon="add" onPress={logTreatment} />
+        <LogTreatmentButton />
       </EmptyState>
     </Screen>
   );

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
-import { useLogTreatment } from '@/components/hooks/useLogTreatment';
 import { FullInsights } from '@/components/insights/FullInsights';
 import { RecentInsights } from '@/components/insights/RecentInsights';
-import { Button } from '@/components/ui/Button';
+import { LogTreatmentButton } from '@/components/treatmentForm/LogTreatmentButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +10,6 @@ import { useAppSelector } from '@/state/hooks';
 import { selectAccess, selectTreatmentCount } from '@/state/selectors';
 
 function EmptyInsights(): ReactElement {
-  const logTreatment = useLogTreatment();
   return (
     <Screen isTab header={<TabHeader title="Insights" />}>
       <EmptyState
@@ -19,7 +17,7 @@ function EmptyInsights(): ReactElement {
         title="No insights yet"
         message="Log a visit to see what you spend by month, brand and zone."
       >
-        <Button label="Log treatment" icon="add" onPress={logTreatment} />
+        <LogTreatmentButton />
       </EmptyState>
     </Screen>
   );

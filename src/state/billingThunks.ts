@@ -28,7 +28,7 @@ export function recordEntitlement(answer: StoreEntitlement): AppThunk {
     const entitlement = { ...answer, checkedAt: system.getNow().toISOString() };
     dispatch(entitlementChanged(entitlement));
     enqueueWrite(() => storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement))).catch(
-      () => {},
+      () => undefined,
     );
   };
 }

@@ -47,8 +47,8 @@ async function writeDocument(
 }
 
 /**
- * The only way to change a loaded document. The store is updated after the write succeeds, and image
- * files that the surviving document does not refer to are deleted. Never rejects.
+ * The only way to change a loaded document. The store is updated after the write succeeds, and
+ * image files that the surviving document does not refer to are deleted. Never rejects.
  */
 export function commitChange(prepareChange: PrepareChange): CommitThunk {
   return (dispatch, getState, { services: { storage, files }, enqueueWrite }) => {

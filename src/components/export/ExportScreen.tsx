@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
-import { useLogTreatment } from '@/components/hooks/useLogTreatment';
+import { LogTreatmentButton } from '@/components/treatmentForm/LogTreatmentButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -66,7 +66,6 @@ export function ExportScreen({
 }: ExportScreenProps): ReactElement {
   const canExport = useAppSelector((state) => selectAccess(state).canExport);
   const hasVisits = useAppSelector((state) => selectTreatmentCount(state) > 0);
-  const logTreatment = useLogTreatment();
   const header = <StackHeader title={`Export ${format}`} />;
 
   if (!canExport) {
@@ -86,7 +85,7 @@ export function ExportScreen({
           title="Nothing to export yet"
           message={`Log a visit and your ${format} will be ready here.`}
         >
-          <Button label="Log treatment" icon="add" onPress={logTreatment} />
+          <LogTreatmentButton />
         </EmptyState>
       </Screen>
     );

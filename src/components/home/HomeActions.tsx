@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLogTreatment } from '@/components/hooks/useLogTreatment';
+import { LogTreatmentButton } from '@/components/treatmentForm/LogTreatmentButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stacks';
 import { useAppSelector } from '@/state/hooks';
@@ -12,7 +13,7 @@ export function HomeActions(): ReactElement {
   const lastVisitId = useAppSelector(selectLastFullVisitId);
   return (
     <Row wrap gap="sm">
-      <Button label="Log treatment" icon="add" onPress={logTreatment} style={styles.log} />
+      <LogTreatmentButton style={styles.log} />
       <Button
         label="Repeat"
         icon="repeat"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useLogTreatment } from '@/components/hooks/useLogTreatment';
-import { Button } from '@/components/ui/Button';
+import { LogTreatmentButton } from '@/components/treatmentForm/LogTreatmentButton';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stacks';
 import { TitleAndMessage } from '@/components/ui/TitleAndMessage';
@@ -15,12 +14,11 @@ interface LogPromptCardProps {
 }
 
 export function LogPromptCard({ title, message, zoneId }: LogPromptCardProps): ReactElement {
-  const logTreatment = useLogTreatment();
   return (
     <Card>
       <Column gap="lg">
         <TitleAndMessage title={title} message={message} />
-        <Button label="Log treatment" icon="add" onPress={() => logTreatment({ zone: zoneId })} />
+        <LogTreatmentButton zoneId={zoneId} />
       </Column>
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useLogTreatment } from '@/components/hooks/useLogTreatment';
+import { LogTreatmentButton } from '@/components/treatmentForm/LogTreatmentButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppSelector } from '@/state/hooks';
@@ -14,7 +14,6 @@ interface EmptyPhotosProps {
 
 export function EmptyPhotos({ hasVisit, onAdd }: EmptyPhotosProps): ReactElement {
   const canAddPhotos = useAppSelector((state) => selectAccess(state).canAddPhotos);
-  const logTreatment = useLogTreatment();
 
   if (!canAddPhotos) {
     return (
@@ -34,7 +33,7 @@ export function EmptyPhotos({ hasVisit, onAdd }: EmptyPhotosProps): ReactElement
         title="Log a visit first"
         message="Each photo belongs to a visit, so you can see how many days have passed."
       >
-        <Button label="Log treatment" icon="add" onPress={logTreatment} />
+        <LogTreatmentButton />
       </EmptyState>
     );
   }
