@@ -16,7 +16,10 @@ test('opens the zone of the notification that launched the app', async ({ page }
 
 test('moves the notification when the lead slider is dragged to 0', async ({ page }) => {
   await openApp(page, { scenario: 'free', path: '/settings/reminders' });
-  const { x, y, width, height } = await page.getByTestId('dayCountSlider').boundingBox();
+  const slider = page.getByTestId('dayCountSlider');
+  // The slider has no width until its container has been measured.
+  await slider.waitFor();
+  const { x, y, width, height } = await slider.boundingBox();
 
   await page.mouse.move(x + width / 4, y + height / 2);
   await page.mouse.down();
