@@ -7,7 +7,10 @@ for (const screenCase of SCREEN_CASES) {
   test(`${screenCase.name} has no serious or critical axe violation`, async ({ page }) => {
     await openScreenCase(page, screenCase);
 
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const { violations } = await new AxeBuilder({ page })
+      .options({ resultTypes: ['violations'] })
+      .setLegacyMode()
+      .analyze();
 
     const findings = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -6,13 +6,9 @@ const LOCAL_URL = /^(https?:\/\/localhost[:/]|data:|blob:)/;
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const faults = [];
-    await page.context().route(
-      (url) => !LOCAL_URL.test(url.href),
-      (route) => {
-        faults.push(`external request: ${route.request().url()}`);
-        return route.abort();
-      },
-    );
+    page.context().on('request', (request) => {
+      if (!LOCAL_URL.test(request.url())) faults.push(`external request: ${request.url()}`);
+    });
     page.on('pageerror', (error) => faults.push(`page error: ${error.message}`));
     page.on('console', (message) => {
       if (['warning', 'error'].includes(message.type())) faults.push(`console: ${message.text()}`);

@@ -14,8 +14,8 @@ function listBundledSources(platform: string): string[] {
     .flatMap((name) => JSON.parse(readFileSync(path.join(bundleDirectory, name), 'utf8')).sources);
 }
 
-// The Hermes compiler has no build for Linux on Arm, and the source list does not need it.
-exportRelease(OUTPUT_DIRECTORY, ['--source-maps', '--no-bytecode']);
+// The source list needs neither minification nor Hermes, which has no compiler for Linux on Arm.
+exportRelease(OUTPUT_DIRECTORY, ['--source-maps', '--no-bytecode', '--no-minify']);
 
 for (const platform of RELEASE_PLATFORMS) {
   const sources = listBundledSources(platform);
