@@ -89,9 +89,9 @@ export function DevMenu({ services, clock, onRelaunch }: DevMenuProps): ReactEle
 
 const useStyles = createStyleHook((colors) => ({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  // Only as wide as the screen gutter, so that it covers none of the app's controls.
   // KeyboardProvider fills its parent, and would otherwise intercept the app's touches.
   sheetHost: { width: 0, height: 0 },
+  // Only as wide as the screen gutter, so that it covers none of the app's controls.
   target: {
     position: 'absolute',
     top: '20%',
