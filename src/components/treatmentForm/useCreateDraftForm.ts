@@ -32,8 +32,7 @@ export function useCreateDraftForm(
       const { rows = filledRows, ...fields } = change({ ...draft, rows: filledRows }, format);
       for (const name of Object.keys(fields) as (keyof typeof fields)[]) {
         const value = fields[name];
-        if (value !== undefined && value !== draft[name])
-          setValue(name, value, { shouldDirty: true });
+        if (value !== undefined && value !== draft[name]) setValue(name, value);
       }
       if (rows !== draft.rows) replaceRows(rows);
       // Errors are stored by row index, which a change can shift.
