@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 
 import type { CommitFailure, CommitThunk } from '@/state/commit';
-import { useAppDispatch } from '@/state/hooks';
+import { useAppDispatch, useAppSelector } from '@/state/hooks';
+import { selectIsPremium } from '@/state/selectors';
 
 const FAILURE_MESSAGES: Record<CommitFailure, string> = {
   writeFailed: 'Couldn’t save to this phone. Check that it has free space, then try again.',
@@ -14,15 +15,19 @@ interface Commit {
   /** Resolves to true once the change is stored. */
   commit(thunk: CommitThunk): Promise<boolean>;
   isPending: boolean;
-  /** Explains the last failure to the user; null after a success. */
+  /** Explains the last failure to the user; null after a success or the purchase it required. */
   errorMessage: string | null;
 }
 
-export function useCommit(): Commit {
+export function useCommit(options?: { onPremiumRequired(): void }): Commit {
   const dispatch = useAppDispatch();
   const pendingCount = useRef(0);
   const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<CommitFailure | null>(null);
+  const isFailureResolved = useAppSelector(
+    (state) => failure === 'premiumRequired' && selectIsPremium(state),
+  );
+  const errorMessage = failure === null || isFailureResolved ? null : FAILURE_MESSAGES[failure];
 
   async function commit(thunk: CommitThunk): Promise<boolean> {
     pendingCount.current += 1;
@@ -30,7 +35,8 @@ export function useCommit(): Commit {
     const result = await dispatch(thunk);
     pendingCount.current -= 1;
     setIsPending(pendingCount.current > 0);
-    setErrorMessage(result.ok ? null : FAILURE_MESSAGES[result.failure]);
+    setFailure(result.ok ? null : result.failure);
+    if (!result.ok && result.failure === 'premiumRequired') options?.onPremiumRequired();
     return result.ok;
   }
 

@@ -15,8 +15,8 @@ import { hasDraftChanged, type VisitDraft } from '@/engine/draft/draft';
 import { getMaxDate } from '@/engine/draft/validateDraft';
 import { useServices } from '@/services/ServicesContext';
 import type { FormStart } from '@/state/formSelectors';
-import { useAppSelector, useAppStore } from '@/state/hooks';
-import { selectAccess, selectLocale, selectToday } from '@/state/selectors';
+import { useAppSelector } from '@/state/hooks';
+import { selectLocale, selectToday } from '@/state/selectors';
 import { saveVisit } from '@/state/visitThunks';
 
 import { DetailsStep } from './DetailsStep';
@@ -38,14 +38,15 @@ function DraftGuard(props: { initialDraft: VisitDraft; isSaved: boolean }): Reac
 
 export function TreatmentForm({ initialDraft, original, notice }: FormStart): ReactElement {
   const { system } = useServices();
-  const store = useAppStore();
   const locale = useAppSelector(selectLocale);
   const maxDate = getMaxDate(useAppSelector(selectToday), original);
   // Fixed for the life of the form, so that a repeated Save writes the same visit.
   const [visitId] = useState(() => original?.id ?? system.createId());
   const [isSaved, setIsSaved] = useState(false);
   const { form, handleSubmit } = useCreateDraftForm(initialDraft, { locale, maxDate });
-  const { commit, isPending, errorMessage } = useCommit();
+  const { commit, isPending, errorMessage } = useCommit({
+    onPremiumRequired: () => router.push('/paywall'),
+  });
   const [{ scrollRef, scrollToError, ...layouts }] = useState(createErrorScroller);
 
   // Navigates after the render in which the guard was released.
@@ -59,8 +60,6 @@ export function TreatmentForm({ initialDraft, original, notice }: FormStart): Re
   async function saveDraft(draft: VisitDraft): Promise<void> {
     const isUnchangedEdit = original !== undefined && !hasDraftChanged(initialDraft, draft);
     if (isUnchangedEdit || (await commit(saveVisit(visitId, draft)))) setIsSaved(true);
-    else if (!original && !selectAccess(store.getState()).canCreateTreatment)
-      router.push('/paywall');
   }
 
   function submitForm(): void {
