@@ -1,4 +1,5 @@
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 
 import { prebuildProject, readText } from './generatedProject';
 
@@ -6,6 +7,17 @@ const resolvePath = prebuildProject('ios');
 
 function readPlist(relativePath: string) {
   return plist.parse(readText(resolvePath(relativePath)));
+}
+
+/** The paths of the files that the Xcode target copies into its bundle. */
+function listResourcePaths(targetName: string): string[] {
+  const project = IOSConfig.XcodeUtils.getPbxproj(resolvePath('..'));
+  const { objects } = project.hash.project;
+  const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
+  return target.buildPhases
+    .flatMap((phase) => objects.PBXResourcesBuildPhase[phase.value]?.files ?? [])
+    .map((file) => objects.PBXFileReference[objects.PBXBuildFile[file.value].fileRef].path)
+    .map(IOSConfig.XcodeUtils.unquote);
 }
 
 it.each(['Evenfall/Evenfall.entitlements', 'ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements'])(
@@ -37,6 +49,10 @@ describe('Info.plist', () => {
 });
 
 describe('privacy manifest', () => {
+  it.each(['Evenfall', 'ExpoWidgetsTarget'])('is a resource of the target %s', (targetName) => {
+    expect(listResourcePaths(targetName)).toContain('Evenfall/PrivacyInfo.xcprivacy');
+  });
+
   it('declares no tracking and no collected data', () => {
     expect(readPlist('Evenfall/PrivacyInfo.xcprivacy')).toMatchObject({
       NSPrivacyTracking: false,
