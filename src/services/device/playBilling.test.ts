@@ -132,12 +132,36 @@ describe('purchase', () => {
     expect(await billing.purchase(ANNUAL_ID)).toEqual({ status: 'failed' });
   });
 
-  it('grants a subscription that the account already owns', async () => {
-    setOwnedPurchase();
+  describe.each(['purchased', 'pending'])('with an existing purchase in the state %s', (state) => {
+    it('returns that state', async () => {
+      setOwnedPurchase({ state });
 
-    const result = await completeBillingFlow({ responseCode: ITEM_ALREADY_OWNED });
+      expect((await billing.purchase(ANNUAL_ID)).status).toBe(state);
+    });
 
-    expect(result.status).toBe('purchased');
+    it('does not sell the other plan as well', async () => {
+      setOwnedPurchase({ state, productIds: [MONTHLY_ID] });
+
+      await completeBillingFlow({ responseCode: USER_CANCELED });
+
+      expect(play.launchBillingFlow).not.toHaveBeenCalled();
+    });
+
+    it('returns that state when only ITEM_ALREADY_OWNED reveals the purchase', async () => {
+      setOwnedPurchase({ state });
+      play.queryPurchases.mockResolvedValueOnce({ responseCode: 0, purchases: [] });
+
+      const result = await completeBillingFlow({ responseCode: ITEM_ALREADY_OWNED });
+
+      expect(result.status).toBe(state);
+    });
+  });
+
+  it('does not open the payment sheet when the purchase query fails', async () => {
+    play.queryPurchases.mockResolvedValue({ responseCode: NETWORK_ERROR, purchases: [] });
+
+    await expect(billing.purchase(ANNUAL_ID)).rejects.toThrow('queryPurchases failed');
+    expect(play.launchBillingFlow).not.toHaveBeenCalled();
   });
 });
 

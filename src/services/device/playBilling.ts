@@ -102,10 +102,14 @@ export function createPlayBilling(play: PlayBillingModule, clock: Pick<System, '
     return buildOffers(products.flatMap(toStorePrices));
   }
 
-  async function getEntitlement(): Promise<StoreEntitlement> {
+  async function queryPurchases(): Promise<PlayPurchase[]> {
     const { responseCode, purchases } = await play.queryPurchases();
     assertOk('queryPurchases', responseCode);
-    const entitlement = acceptPurchases(purchases);
+    return purchases;
+  }
+
+  async function getEntitlement(): Promise<StoreEntitlement> {
+    const entitlement = acceptPurchases(await queryPurchases());
     if (entitlement) return entitlement;
 
     // "No purchases" may be Play's offline cache. A product query rejects when it is offline.
@@ -127,7 +131,18 @@ export function createPlayBilling(play: PlayBillingModule, clock: Pick<System, '
     }
   }
 
+  /** Undefined when `purchases` holds neither a paid nor a pending subscription. */
+  function toPurchaseResult(purchases: PlayPurchase[]): PurchaseResult | undefined {
+    const entitlement = acceptPurchases(purchases);
+    if (entitlement) return { status: 'purchased', entitlement };
+    return purchases.some(({ state }) => state === 'pending') ? { status: 'pending' } : undefined;
+  }
+
   async function purchase(productId: string): Promise<PurchaseResult> {
+    // The plans are separate Play subscriptions, so Play would charge for one beside the other.
+    const existingResult = toPurchaseResult(await queryPurchases());
+    if (existingResult) return existingResult;
+
     const [product] = await queryProducts([productId]);
     const offer = product && chooseOffer(product);
     if (!offer) return { status: 'failed' };
@@ -135,9 +150,8 @@ export function createPlayBilling(play: PlayBillingModule, clock: Pick<System, '
     const { responseCode, purchases } = await runBillingFlow(productId, offer);
     if (responseCode === RESPONSE_CODES.userCanceled) return { status: 'cancelled' };
     const isAlreadyOwned = responseCode === RESPONSE_CODES.itemAlreadyOwned;
-    const entitlement = isAlreadyOwned ? await getEntitlement() : acceptPurchases(purchases);
-    if (entitlement?.isPremium) return { status: 'purchased', entitlement };
-    return { status: purchases.some(({ state }) => state === 'pending') ? 'pending' : 'failed' };
+    const ownedPurchases = isAlreadyOwned ? await queryPurchases() : purchases;
+    return toPurchaseResult(ownedPurchases) ?? { status: 'failed' };
   }
 
   return {
