@@ -125,6 +125,19 @@ describe('on return to the foreground', () => {
     expect(queryHistory()).toBeOnTheScreen();
   });
 
+  it('locks 60 seconds after an unlock that completed in the background', async () => {
+    const { user, services } = await launchApp({ isAccepted: false });
+    await changeAppState('background');
+    services.authenticator.isAccepted = true;
+    await pressButton(user, 'Unlock');
+    services.authenticator.isAccepted = false;
+    services.system.setNow(LAUNCH_TIME_MS + 60_000);
+
+    await changeAppState('active');
+
+    expect(screen.getByText(LOCKED_TEXT)).toBeOnTheScreen();
+  });
+
   it('never locks while app lock is off', async () => {
     const { services } = await launchApp({ appLockEnabled: false });
 

@@ -29,7 +29,8 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
 
   // A passive effect could subscribe after the launch's change to 'active', and leave the cover up.
   useLayoutEffect(() => {
-    let backgroundedAt: Date | null = null;
+    // A prompt can succeed after the app has entered the background, which starts the timeout.
+    let backgroundedAt = AppState.currentState === 'background' ? system.getNow() : null;
     // One listener sets both states, so that no render falls between the cover and the lock.
     const subscription = AppState.addEventListener('change', (nextStatus) => {
       setAppStatus(nextStatus);
