@@ -14,6 +14,16 @@ export async function pressButton(user, name) {
   await settleApp();
 }
 
+/** Presses the button twice, with no render between the presses. */
+export async function doubleTapButton(name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await settleApp();
+}
+
 /** Replaces the text of the field whose label is `label`, then leaves the field. */
 export async function enterText(user, label, text) {
   await user.paste(screen.getByLabelText(label), text);

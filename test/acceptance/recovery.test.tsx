@@ -7,7 +7,7 @@ import { readVersion1Fixture, stageBackupFile } from '../backupFiles';
 import { buildTreatment } from '../builders';
 import { createTestServices } from '../createTestServices';
 import { renderApp } from '../renderApp';
-import { pressButton } from '../screenActions';
+import { doubleTapButton, pressButton } from '../screenActions';
 
 const BACKUP = readVersion1Fixture('backup.zip');
 const LOG = { treatments: [buildTreatment({ daysAgo: 10 })] };
@@ -85,6 +85,14 @@ describe('the recovery screen', () => {
     Object.assign(services.authenticator, { hasPasscode: false, isAccepted: false });
 
     await pressButton(user, /^Save the unreadable data/);
+
+    expect(services.sharing.requests).toHaveLength(1);
+  });
+
+  it('shares the unreadable data once after a double tap', async () => {
+    const { services } = await launchWithValue('{"damaged');
+
+    await doubleTapButton(/^Save the unreadable data/);
 
     expect(services.sharing.requests).toHaveLength(1);
   });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { verifyOwner } from '@/components/appLock/verifyOwner';
@@ -32,6 +32,8 @@ export function RecoveryOptions(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'recoveryCopy' | 'freshStart' | null>(null);
   const [isSharing, setIsSharing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // Android rejects concurrent prompts and shares, and a second tap can precede the next render.
+  const isRunning = useRef(false);
   const spinner = <ActivityIndicator aria-label="Working" color={accent} />;
 
   useEffect(() => {
@@ -40,10 +42,15 @@ export function RecoveryOptions(): ReactElement {
 
   // `appLockEnabled` is in the document that failed to load, so every option assumes that it is on.
   async function runAuthorized(action: () => unknown): Promise<void> {
-    if (isSharing || restoreFlow.isPicking) return;
-    const isAuthorized = await verifyOwner(authenticator);
-    setErrorMessage(isAuthorized ? null : UNLOCK_MESSAGE);
-    if (isAuthorized) await action();
+    if (isRunning.current || restoreFlow.isPicking) return;
+    isRunning.current = true;
+    try {
+      const isAuthorized = await verifyOwner(authenticator);
+      setErrorMessage(isAuthorized ? null : UNLOCK_MESSAGE);
+      if (isAuthorized) await action();
+    } finally {
+      isRunning.current = false;
+    }
   }
 
   async function shareData(): Promise<void> {
