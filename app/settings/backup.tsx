@@ -45,7 +45,13 @@ export default function BackupScreen(): ReactElement {
           )}
           {backupFlow.sharedBackup && <SharedBackupBanner {...backupFlow.sharedBackup} />}
           <LastBackupCard />
-          <Button label="Back up now" icon="archive-outline" onPress={backupFlow.startBackup} />
+          <Button
+            label="Back up now"
+            icon="archive-outline"
+            // iOS cannot present the restore sheet while the backup sheet is open.
+            disabled={restoreFlow.isPicking}
+            onPress={backupFlow.startBackup}
+          />
           {restoreButton}
           <Section title="How it works">
             <RowGroup>

@@ -50,6 +50,24 @@ describe('Back up and restore', () => {
     expect(screen.getByText('None yet')).toBeOnTheScreen();
   });
 
+  it('deletes the backup file when the user cancels before saving', async () => {
+    const { user, services } = await openBackupScreen();
+
+    await pressButton(user, 'Back up now');
+    await pressButton(user, 'Cancel');
+
+    expect(services.files.cacheFiles.size).toBe(0);
+  });
+
+  it('keeps a shared backup file for the receiving app to read', async () => {
+    const { user, services } = await openBackupScreen();
+
+    await pressButton(user, 'Back up now');
+    await pressButton(user, 'Save backup');
+
+    expect(services.files.cacheFiles.size).toBe(1);
+  });
+
   it('takes the date back when the user did not save the file', async () => {
     const { user } = await openBackupScreen();
     await pressButton(user, 'Back up now');
@@ -74,6 +92,15 @@ describe('Back up and restore', () => {
     await pressButton(user, 'Back up now');
 
     expect(screen.getByText(/Check that this phone has free space/)).toBeOnTheScreen();
+  });
+
+  it('starts no backup while the picker is copying a file', async () => {
+    const { user, services } = await openBackupScreen();
+    jest.spyOn(services.files, 'pickFile').mockReturnValue(new Promise(() => {}));
+
+    await pressButton(user, 'Restore a backup');
+
+    expect(screen.getByRole('button', { name: 'Back up now' })).toBeDisabled();
   });
 
   it('replaces the log after a confirmation', async () => {

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { useServices } from '@/services/ServicesContext';
 import { createBackup, shareBackup, type CreatedBackup } from '@/state/backupThunks';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { selectSettings } from '@/state/selectors';
@@ -33,6 +34,7 @@ export interface BackupFlow {
 /** Drives `BackupSheet`. Sharing waits for a tap, so it cannot open above the lock screen. */
 export function useBackupFlow(): BackupFlow {
   const dispatch = useAppDispatch();
+  const { files } = useServices();
   const { progress, startOperation, cancelOperation } = useProgress();
   const [backup, setBackup] = useState<CreatedBackup | null>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -67,7 +69,9 @@ export function useBackupFlow(): BackupFlow {
       else setIsOpen(false);
     },
     async handleSheetClosed() {
-      if (!shouldShare.current || backup === null) return;
+      if (backup === null) return;
+      // The next launch clears the cache, so a failed deletion needs no message.
+      if (!shouldShare.current) return files.deleteCacheFile(backup.uri).catch(() => undefined);
       shouldShare.current = false;
       if (await dispatch(shareBackup(backup))) {
         setSharedBackup({ createdAt: backup.createdAt, previousBackupAt: lastBackupAt });
