@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { DeleteImageSheet } from '@/components/photos/DeleteImageSheet';
 import { EdgeOnlyBackGesture } from '@/components/photos/EdgeOnlyBackGesture';
-import { useDeleteImage } from '@/components/photos/useDeleteImage';
 import { ZoomableImage } from '@/components/photos/ZoomableImage';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { StackHeader } from '@/components/ui/Header';
@@ -19,11 +19,10 @@ export default function ReceiptScreen(): ReactElement {
   const visitId = useLocalSearchParams<{ visit: string }>().visit;
   const visit = useAppSelector((state) => selectVisit(state, visitId));
   const locale = useAppSelector(selectLocale);
-  const { startDeleting, isDeleting, sheet } = useDeleteImage(
-    'receipt',
-    deleteReceiptImage(visitId),
+  const [isDeleting, setIsDeleting] = useState(false);
+  const deleteButton = (
+    <IconButton icon="trash-outline" label="Delete" onPress={() => setIsDeleting(true)} />
   );
-  const deleteButton = <IconButton icon="trash-outline" label="Delete" onPress={startDeleting} />;
 
   if (!visit?.receiptImageUri && !isDeleting) return <NotFoundScreen />;
   return (
@@ -37,7 +36,13 @@ export default function ReceiptScreen(): ReactElement {
           </Text>
         </Screen>
       )}
-      {sheet}
+      {isDeleting && (
+        <DeleteImageSheet
+          noun="receipt"
+          deleteImage={deleteReceiptImage(visitId)}
+          onCancelled={() => setIsDeleting(false)}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestServices } from '../createTestServices';
+import { failWritesAfter } from '../failWritesAfter';
 import { chooseRadio } from '../formActions';
 import {
   BEFORE_LABEL,
@@ -13,7 +14,7 @@ import {
   listImageUris,
   listTileLabels,
 } from '../photoScreens';
-import { renderApp } from '../renderApp';
+import { renderApp, settleApp } from '../renderApp';
 import { chooseDate, chooseOption, pressButton } from '../screenActions';
 
 describe('the viewer', () => {
@@ -51,6 +52,34 @@ describe('the viewer', () => {
 
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(services.files.privateFiles.has('images/before.jpg')).toBe(true);
+  });
+
+  it.each([
+    ['Edit', 'Save'],
+    ['Delete', 'Delete photo'],
+  ])('does not show a failed %s on another photo', async (openLabel, confirmLabel) => {
+    const { user, services } = await openViewer();
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+    await pressButton(user, openLabel);
+    await pressButton(user, confirmLabel);
+    await pressButton(user, 'Close');
+    await chooseRadio(user, AFTER_LABEL);
+
+    await pressButton(user, openLabel);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('shows an edit that fails after Close was pressed', async () => {
+    const { user, services } = await openViewer();
+    failWritesAfter(services, 5000);
+    await pressButton(user, 'Edit');
+    await pressButton(user, 'Save');
+    await pressButton(user, 'Close');
+
+    await settleApp(5000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
   });
 });
 

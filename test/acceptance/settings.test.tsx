@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildProvider, buildTreatment, buildTreatments } from '../builders';
 import { readStoredDocument } from '../createTestServices';
+import { failWritesAfter } from '../failWritesAfter';
 import { renderApp, settleApp } from '../renderApp';
 import { chooseOption, enterText, pressButton } from '../screenActions';
 
@@ -139,6 +140,17 @@ describe('Durations', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
     expect(screen.getByLabelText('Duration in days')).toHaveDisplayValue('60');
+  });
+
+  it('shows a write that fails after Close was pressed', async () => {
+    const { user, services } = await renderApp({ url: FOREHEAD_URL });
+    failWritesAfter(services, 5000);
+    await saveDuration(user, '60');
+    await pressButton(user, 'Close');
+
+    await settleApp(5000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
   });
 });
 

@@ -72,7 +72,7 @@ export function DurationSheet({ entry, onClosed }: DurationSheetProps): ReactEle
     <Sheet
       title={entry.label}
       isOpen={isOpen}
-      onClose={() => setIsOpen(false)}
+      onClose={() => !isPending && setIsOpen(false)}
       onClosed={onClosed}
       footer={<Button label="Save" isBusy={isPending} onPress={saveDays} />}
     >

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -21,9 +21,9 @@ import { useAppSelector } from '@/state/hooks';
 import { selectVisitPhotos } from '@/state/photoSelectors';
 import { selectLocale } from '@/state/selectors';
 
+import { EditPhotoSheet } from './EditPhotoSheet';
 import { openComparison } from './openComparison';
 import { PhotoStrip } from './PhotoStrip';
-import { useEditPhoto } from './useEditPhoto';
 import { ZoomableImage } from './ZoomableImage';
 
 interface PhotoViewerProps {
@@ -36,7 +36,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ photo, onSelect, onDelete }: PhotoViewerProps): ReactElement {
   const locale = useAppSelector(selectLocale);
   const photos = useAppSelector(selectVisitPhotos);
-  const { startEditing, sheet } = useEditPhoto(photo);
+  const [isEditing, setIsEditing] = useState(false);
   const visitPhotos = filterPhotos(photos, { visitId: photo.treatmentId, zoneId: null });
   const pair = choosePair(visitPhotos.length > 1 ? visitPhotos : photos, photo);
 
@@ -59,7 +59,7 @@ export function PhotoViewer({ photo, onSelect, onDelete }: PhotoViewerProps): Re
             label="Edit"
             icon="pricetag-outline"
             variant="secondary"
-            onPress={startEditing}
+            onPress={() => setIsEditing(true)}
             style={styles.button}
           />
           {pair && (
@@ -95,7 +95,7 @@ export function PhotoViewer({ photo, onSelect, onDelete }: PhotoViewerProps): Re
           onSelect={onSelect}
         />
       )}
-      {sheet}
+      {isEditing && <EditPhotoSheet photo={photo} onClosed={() => setIsEditing(false)} />}
     </Screen>
   );
 }

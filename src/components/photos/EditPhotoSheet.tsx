@@ -14,53 +14,47 @@ import { MIN_VISIT_DATE } from '@/types/limits';
 
 import { PhotoTagFields } from './PhotoTagFields';
 
-interface EditPhotoFlow {
-  startEditing(): void;
-  sheet: ReactElement;
+interface EditPhotoSheetProps {
+  photo: VisitPhoto;
+  onClosed(): void;
 }
 
-export function useEditPhoto(photo: VisitPhoto): EditPhotoFlow {
+/** Opens when it is mounted. */
+export function EditPhotoSheet({ photo, onClosed }: EditPhotoSheetProps): ReactElement {
   const locale = useAppSelector(selectLocale);
   const today = useAppSelector(selectToday);
   const { commit, isPending, errorMessage } = useCommit();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(true);
   const [draft, setDraft] = useState(photo);
   const date = getPhotoDate(draft);
-
-  function startEditing(): void {
-    setDraft(photo);
-    setIsOpen(true);
-  }
 
   async function saveDraft(): Promise<void> {
     const { id, kind, zoneId, takenAt } = draft;
     if (await commit(updatePhoto(id, { kind, zoneId, takenAt }))) setIsOpen(false);
   }
 
-  return {
-    startEditing,
-    sheet: (
-      <Sheet
-        title="Edit photo"
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        footer={<Button label="Save" isBusy={isPending} onPress={saveDraft} />}
-      >
-        <PhotoTagFields
-          visit={draft.visit}
-          tags={draft}
-          onChange={(tags) => setDraft({ ...draft, ...tags })}
-        />
-        <DateField
-          label="Date taken"
-          value={date}
-          valueText={formatDate(date, locale)}
-          minDate={MIN_VISIT_DATE}
-          maxDate={today}
-          onChange={(nextDate) => setDraft({ ...draft, takenAt: toNoonTimestamp(nextDate) })}
-        />
-        <FieldError message={errorMessage} />
-      </Sheet>
-    ),
-  };
+  return (
+    <Sheet
+      title="Edit photo"
+      isOpen={isOpen}
+      onClose={() => !isPending && setIsOpen(false)}
+      onClosed={onClosed}
+      footer={<Button label="Save" isBusy={isPending} onPress={saveDraft} />}
+    >
+      <PhotoTagFields
+        visit={draft.visit}
+        tags={draft}
+        onChange={(tags) => setDraft({ ...draft, ...tags })}
+      />
+      <DateField
+        label="Date taken"
+        value={date}
+        valueText={formatDate(date, locale)}
+        minDate={MIN_VISIT_DATE}
+        maxDate={today}
+        onChange={(nextDate) => setDraft({ ...draft, takenAt: toNoonTimestamp(nextDate) })}
+      />
+      <FieldError message={errorMessage} />
+    </Sheet>
+  );
 }
