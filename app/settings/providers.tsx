@@ -14,7 +14,7 @@ export default function ProvidersScreen(): ReactElement {
   const providers = useAppSelector(selectSortedProviders);
   const header = <StackHeader title="Providers" />;
   const addButton = (
-    <Button label="Add provider" icon="add" onPress={() => router.push('/settings/provider')} />
+    <Button label="Add provider" icon="add" onPress={() => router.navigate('/settings/provider')} />
   );
 
   if (providers.length === 0) {

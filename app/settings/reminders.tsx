@@ -53,7 +53,7 @@ function ReminderOptions(): ReactElement {
           icon="lock-closed-outline"
           title="One reminder at a time"
           message="The free plan sets your soonest reminder. Open Evenfall after it arrives to set the next."
-          action={{ label: 'Get every reminder', onPress: () => router.push('/paywall') }}
+          action={{ label: 'Get every reminder', onPress: () => router.navigate('/paywall') }}
         />
       )}
       {notifications.canHibernate && <HibernationCard />}

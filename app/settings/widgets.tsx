@@ -22,7 +22,7 @@ function PrivacyNote(): ReactElement {
     <Banner
       icon="eye-outline"
       message="Anyone who sees your screen can read the zone names. App lock hides them."
-      action={{ label: 'Set up app lock', onPress: () => router.push('/settings/app-lock') }}
+      action={{ label: 'Set up app lock', onPress: () => router.navigate('/settings/app-lock') }}
     />
   );
 }
@@ -35,7 +35,7 @@ export default function WidgetsScreen(): ReactElement {
       header={<StackHeader title="Widgets" />}
       footer={
         !canUseWidgets && (
-          <Button label="Unlock with Premium" onPress={() => router.push('/paywall')} />
+          <Button label="Unlock with Premium" onPress={() => router.navigate('/paywall')} />
         )
       }
     >

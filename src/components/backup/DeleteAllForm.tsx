@@ -71,7 +71,7 @@ export function DeleteAllForm({ onDeleted }: { onDeleted(): void }): ReactElemen
         message="Evenfall keeps no other copy of your log."
         action={
           hasRecords
-            ? { label: 'Back up first', onPress: () => router.push('/settings/backup') }
+            ? { label: 'Back up first', onPress: () => router.navigate('/settings/backup') }
             : undefined
         }
       />

@@ -72,7 +72,7 @@ export function ExportScreen({
     return (
       <Screen header={header}>
         <EmptyState icon="lock-closed-outline" title={lockedTitle} message={lockedMessage}>
-          <Button label="See Premium" onPress={() => router.push('/paywall')} />
+          <Button label="See Premium" onPress={() => router.navigate('/paywall')} />
         </EmptyState>
       </Screen>
     );

@@ -30,7 +30,7 @@ function PhotoTile({ photo }: { photo: VisitPhoto }): ReactElement {
   return (
     <Touchable
       aria-label={describePhoto(photo, locale)}
-      onPress={() => router.push(`/photos/${photo.id}`)}
+      onPress={() => router.navigate(`/photos/${photo.id}`)}
       style={styles.tile}
     >
       <View>

@@ -33,7 +33,7 @@ const VisitHeading = memo(function VisitHeading({ visit, photos }: PhotoGroup): 
     <Row wrap style={styles.heading}>
       <Touchable
         aria-label={`Visit on ${dateText}, ${zoneText}`}
-        onPress={() => router.push(`/visit/${visit.id}`)}
+        onPress={() => router.navigate(`/visit/${visit.id}`)}
         style={styles.visit}
       >
         <Text variant="section">{dateText}</Text>

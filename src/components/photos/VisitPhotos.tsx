@@ -29,7 +29,7 @@ function ReceiptCard({ visitId, path }: { visitId: string; path: string }): Reac
   return (
     <Card
       accessibilityLabel="Receipt"
-      onPress={() => router.push({ pathname: '/photos/receipt', params: { visit: visitId } })}
+      onPress={() => router.navigate({ pathname: '/photos/receipt', params: { visit: visitId } })}
       style={styles.receipt}
     >
       <StoredImage path={path} isThumbnail style={styles.receiptImage} />
@@ -83,7 +83,7 @@ export function VisitPhotos({ visit }: { visit: Visit }): ReactElement {
         {photos.length > MAX_PHOTO_COUNT && (
           <TextButton
             label={`See all ${photos.length} photos`}
-            onPress={() => router.push({ pathname: '/photos', params: { visit: visit.id } })}
+            onPress={() => router.navigate({ pathname: '/photos', params: { visit: visit.id } })}
           />
         )}
         {pair && (

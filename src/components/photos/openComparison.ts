@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 import type { PhotoPair } from '@/engine/photoTimeline';
 
 export function openComparison([left, right]: PhotoPair): void {
-  router.push({ pathname: '/photos/compare', params: { left: left.id, right: right.id } });
+  router.navigate({ pathname: '/photos/compare', params: { left: left.id, right: right.id } });
 }

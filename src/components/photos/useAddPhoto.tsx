@@ -59,7 +59,7 @@ export function useAddPhoto(visits: readonly Visit[], zoneId: ZoneId | null): Ad
 
   function startAdding(): void {
     if (!selectAccess(store.getState()).canAddPhotos) {
-      router.push('/paywall');
+      router.navigate('/paywall');
     } else if (visits[0]) {
       resetDraft(visits[0]);
       setIsOpen(true);

@@ -40,7 +40,7 @@ export function FreePlanStatus(): ReactElement {
           With Premium
         </Text>
         <BenefitList />
-        <Button label="See Premium" onPress={() => router.push('/paywall')} />
+        <Button label="See Premium" onPress={() => router.navigate('/paywall')} />
       </Column>
     </Card>
   );

@@ -7,8 +7,8 @@ import { TextButton } from '@/components/ui/TextButton';
 export function LegalLinks(): ReactElement {
   return (
     <Row gap="xl" justify="center">
-      <TextButton label="Terms" onPress={() => router.push('/settings/terms')} />
-      <TextButton label="Privacy" onPress={() => router.push('/settings/privacy')} />
+      <TextButton label="Terms" onPress={() => router.navigate('/settings/terms')} />
+      <TextButton label="Privacy" onPress={() => router.navigate('/settings/privacy')} />
     </Row>
   );
 }

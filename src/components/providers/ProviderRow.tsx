@@ -16,7 +16,7 @@ export function ProviderRow({ provider }: { provider: Provider }): ReactElement 
       icon="person-outline"
       title={name}
       subtitle={clinic ? `${clinic} · ${visitsText}` : visitsText}
-      onPress={() => router.push({ pathname: '/settings/provider', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/settings/provider', params: { id } })}
     />
   );
 }
