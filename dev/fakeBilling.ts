@@ -20,7 +20,7 @@ interface CallFault {
 }
 
 export interface FakeBilling extends Billing {
-  /** The store's current answer. */
+  /** What `getEntitlement` resolves to. */
   entitlement: StoreEntitlement;
   /** While true, every call rejects. */
   isOffline: boolean;
@@ -30,13 +30,13 @@ export interface FakeBilling extends Billing {
   /** Applies to one call and is then cleared. */
   nextFault: CallFault | null;
   failNextCall(): void;
-  /** The answer is computed when the call is made and delivered `delayMs` later. */
+  /** The response is computed when the call is made and delivered `delayMs` later. */
   delayNextCall(delayMs: number): void;
   timeOutNextCall(): void;
   /** Grants an annual subscription that starts now. */
   grantPremium(): void;
   grantTrial(): void;
-  /** Answers with a subscription whose `expiresAt` is `dayCount` days in the past. */
+  /** Sets a subscription whose `expiresAt` is `dayCount` days in the past. */
   setExpiryInPast(dayCount: number): void;
   endSubscription(): void;
   /** Tells the running app that `entitlement` was changed outside it. */
@@ -59,14 +59,14 @@ export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
     return { status: 'purchased', entitlement: fake.entitlement };
   }
 
-  async function answerCall<Answer>(computeAnswer: () => Answer): Promise<Answer> {
+  async function simulateCall<Result>(computeResponse: () => Result): Promise<Result> {
     const { kind, delayMs = 0 } = fake.nextFault ?? {};
     fake.nextFault = null;
     const isRejected = fake.isOffline || kind === 'fail' || kind === 'timeout';
-    const result = isRejected ? null : { answer: computeAnswer() };
+    const result = isRejected ? null : { response: computeResponse() };
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     if (!result) throw new Error(`fake store is unreachable; isOffline is ${fake.isOffline}`);
-    return result.answer;
+    return result.response;
   }
 
   const fake: FakeBilling = {
@@ -96,7 +96,7 @@ export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
     emitUpdate: () => updateListener?.(),
 
     getOffers: () =>
-      answerCall(() => [
+      simulateCall(() => [
         {
           ...ANNUAL_PLAN,
           localizedPrice: '$29.99',
@@ -104,9 +104,9 @@ export function createFakeBilling(clock: Pick<System, 'getNow'>): FakeBilling {
         },
         { ...MONTHLY_PLAN, localizedPrice: '$4.99', trialDays: 0 },
       ]),
-    purchase: (productId) => answerCall(() => completePurchase(productId)),
-    restore: () => answerCall(() => (fake.entitlement.isPremium ? fake.entitlement : null)),
-    getEntitlement: () => answerCall(() => fake.entitlement),
+    purchase: (productId) => simulateCall(() => completePurchase(productId)),
+    restore: () => simulateCall(() => (fake.entitlement.isPremium ? fake.entitlement : null)),
+    getEntitlement: () => simulateCall(() => fake.entitlement),
     setUpdateListener(listener) {
       updateListener = listener;
     },

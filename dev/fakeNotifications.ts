@@ -13,8 +13,6 @@ interface PendingRequest extends NotificationRequest {
 
 export interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
-  /** What the user answers when the prompt appears. */
-  promptAnswer: NotificationPermission;
   /** Soonest first. */
   pending: PendingRequest[];
   deliveredCount: number;
@@ -29,12 +27,11 @@ export function createFakeNotifications(clock: Pick<System, 'getNow'>): FakeNoti
   const fake: FakeNotifications = {
     canHibernate: false,
     permission: 'granted',
-    promptAnswer: 'granted',
     pending: [],
     deliveredCount: 0,
     getPermission: async () => fake.permission,
     async requestPermission() {
-      if (fake.permission === 'undetermined') fake.permission = fake.promptAnswer;
+      if (fake.permission === 'undetermined') fake.permission = 'granted';
       return fake.permission;
     },
     listPendingIds: async () => fake.pending.map((request) => request.id),

@@ -53,9 +53,9 @@ function setFault(billing: FakeBilling, kind: (typeof FAULT_OPTIONS)[number]['va
 }
 
 export function BillingPanel({ billing }: { billing: FakeBilling }): ReactElement {
-  const mutate = useMutationRender();
+  const applyMutation = useMutationRender();
   const setSwitches = (switches: Partial<FakeBilling>): void =>
-    mutate(() => Object.assign(billing, switches));
+    applyMutation(() => Object.assign(billing, switches));
 
   return (
     <Column gap="gutter">
@@ -84,14 +84,14 @@ export function BillingPanel({ billing }: { billing: FakeBilling }): ReactElemen
           label="Next call"
           options={FAULT_OPTIONS}
           value={billing.nextFault?.kind ?? 'none'}
-          onChange={(kind) => mutate(() => setFault(billing, kind))}
+          onChange={(kind) => applyMutation(() => setFault(billing, kind))}
         />
         {billing.nextFault?.kind === 'delay' && (
           <SegmentedControl
             label="Delay"
             options={DELAY_OPTIONS}
             value={String(billing.nextFault.delayMs)}
-            onChange={(delayMs) => mutate(() => billing.delayNextCall(Number(delayMs)))}
+            onChange={(delayMs) => applyMutation(() => billing.delayNextCall(Number(delayMs)))}
           />
         )}
       </MenuGroup>
@@ -105,7 +105,7 @@ export function BillingPanel({ billing }: { billing: FakeBilling }): ReactElemen
               key={title}
               title={title}
               onPress={() =>
-                mutate(() => {
+                applyMutation(() => {
                   applyChange(billing);
                   billing.emitUpdate();
                 })

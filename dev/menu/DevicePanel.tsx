@@ -23,10 +23,10 @@ interface DevicePanelProps {
 }
 
 export function DevicePanel({ clock, receiptReader, onRelaunch }: DevicePanelProps): ReactElement {
-  const mutate = useMutationRender();
+  const applyMutation = useMutationRender();
   const today = toCalendarDate(clock.getNow());
 
-  function moveDate(dayOffset: string): void {
+  function changeDayOffset(dayOffset: string): void {
     clock.setDayOffset(Number(dayOffset));
     onRelaunch();
   }
@@ -38,7 +38,7 @@ export function DevicePanel({ clock, receiptReader, onRelaunch }: DevicePanelPro
           label="Days from the real date"
           options={DAY_OFFSET_OPTIONS}
           value={String(countDaysBetween(toCalendarDate(new Date()), today))}
-          onChange={moveDate}
+          onChange={changeDayOffset}
         />
       </MenuGroup>
       <MenuGroup title="Receipt scan" note="Every image reads as the same sample receipt.">
@@ -46,7 +46,9 @@ export function DevicePanel({ clock, receiptReader, onRelaunch }: DevicePanelPro
           <SwitchRow
             title="Receipts are readable"
             isOn={receiptReader.isReadable}
-            onChange={(isReadable) => mutate(() => Object.assign(receiptReader, { isReadable }))}
+            onChange={(isReadable) =>
+              applyMutation(() => Object.assign(receiptReader, { isReadable }))
+            }
           />
         </RowGroup>
       </MenuGroup>

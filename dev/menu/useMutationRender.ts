@@ -1,10 +1,10 @@
 import { useReducer } from 'react';
 
-/** The stand-ins are mutable objects. The returned function changes one and renders again. */
-export function useMutationRender(): (mutate: () => void) => void {
-  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
-  return (mutate) => {
-    mutate();
-    renderAgain();
+/** The stand-ins are mutable. The returned function runs `mutation`, then re-renders. */
+export function useMutationRender(): (mutation: () => void) => void {
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  return (mutation) => {
+    mutation();
+    forceRender();
   };
 }

@@ -14,7 +14,7 @@ interface LockScreenProps {
   onUnlocked(): void;
 }
 
-function leaveApp(): boolean {
+function exitApp(): boolean {
   BackHandler.exitApp();
   return true;
 }
@@ -41,7 +41,7 @@ export function LockScreen({ canPrompt, onUnlocked }: LockScreenProps): ReactEle
   // Android's back button would otherwise navigate the hidden routes.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', leaveApp);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
     return () => subscription.remove();
   }, []);
 

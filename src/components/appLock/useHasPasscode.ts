@@ -3,15 +3,15 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 
-/** True until the device answers. It asks again when the user returns from the system settings. */
+/** True until `isAvailable` resolves. Queried again on return from the system settings. */
 export function useHasPasscode(): boolean {
   const { authenticator } = useServices();
   const [hasPasscode, setHasPasscode] = useState(true);
 
   useEffect(() => {
-    const refreshAnswer = (): void => void authenticator.isAvailable().then(setHasPasscode);
-    refreshAnswer();
-    const subscription = AppState.addEventListener('change', refreshAnswer);
+    const refreshHasPasscode = (): void => void authenticator.isAvailable().then(setHasPasscode);
+    refreshHasPasscode();
+    const subscription = AppState.addEventListener('change', refreshHasPasscode);
     return () => subscription.remove();
   }, [authenticator]);
 

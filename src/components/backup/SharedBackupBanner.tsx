@@ -8,7 +8,7 @@ import { updateSettings } from '@/state/settingsThunks';
 
 import type { SharedBackup } from './useBackupFlow';
 
-/** Lets a user who cancelled the share sheet take back the date that it recorded. */
+/** Lets a user who cancelled the share sheet revert `lastBackupAt`. */
 export function SharedBackupBanner({ createdAt, previousBackupAt }: SharedBackup): ReactNode {
   const { lastBackupAt } = useAppSelector(selectSettings);
   const { commit, errorMessage } = useCommit();

@@ -2,7 +2,8 @@ import type { BackupFault } from '@/engine/backup/backupFault';
 
 export type ReportedFault = Exclude<BackupFault, 'cancelled'>;
 
-const ZIP_AGAIN = 'Use the original backup, or unzip this one on a computer and zip it again';
+const REZIP_INSTRUCTION =
+  'Use the original backup, or unzip this one on a computer and zip it again';
 
 export const RESTORE_FAULT_MESSAGES: Record<ReportedFault, { title: string; message: string }> = {
   notBackup: {
@@ -28,11 +29,11 @@ export const RESTORE_FAULT_MESSAGES: Record<ReportedFault, { title: string; mess
   },
   encrypted: {
     title: 'This file has a password',
-    message: `${ZIP_AGAIN} without a password.`,
+    message: `${REZIP_INSTRUCTION} without a password.`,
   },
   unsupportedCompression: {
     title: 'Unsupported kind of ZIP',
-    message: `${ZIP_AGAIN} with standard compression.`,
+    message: `${REZIP_INSTRUCTION} with standard compression.`,
   },
   unexpectedEntry: {
     title: 'It contains other files',

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { playSuccessHaptic } from '@/components/ui/haptics';
+import type { BackupFault } from '@/engine/backup/backupFault';
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/state/hooks';
 import { inspectBackup, restoreBackup, type BackupContents } from '@/state/restoreThunks';
@@ -18,7 +19,7 @@ export interface RestoreFlow {
   step: RestoreStep;
   progress: Progress | null;
   isOpen: boolean;
-  /** True while the system picker is open or copying the file. */
+  /** True from opening the system picker until the picked file has been checked. */
   isPicking: boolean;
   pickBackup(): Promise<void>;
   confirmRestore(uri: string): Promise<void>;
@@ -45,13 +46,17 @@ export function useRestoreFlow(onRestored?: () => void): RestoreFlow {
     setIsOpen(true);
   }
 
+  function handleFault(fault: BackupFault): void {
+    if (fault === 'cancelled') setIsOpen(false);
+    else setStep({ name: 'refused', fault });
+  }
+
   async function checkBackup(uri: string): Promise<void> {
     pickedUri.current = uri;
     openSheet({ name: 'checking' });
     const result = await dispatch(inspectBackup(uri, startOperation()));
     if (result.ok) setStep({ name: 'confirming', uri, contents: result.value });
-    else if (result.fault === 'cancelled') setIsOpen(false);
-    else setStep({ name: 'refused', fault: result.fault });
+    else handleFault(result.fault);
   }
 
   async function pickBackup(): Promise<void> {
@@ -69,11 +74,9 @@ export function useRestoreFlow(onRestored?: () => void): RestoreFlow {
   async function confirmRestore(uri: string): Promise<void> {
     setStep({ name: 'restoring' });
     const result = await dispatch(restoreBackup(uri, startOperation()));
-    if (result.ok) {
-      playSuccessHaptic();
-      setStep({ name: 'restored', contents: result.value });
-    } else if (result.fault === 'cancelled') setIsOpen(false);
-    else setStep({ name: 'refused', fault: result.fault });
+    if (!result.ok) return handleFault(result.fault);
+    playSuccessHaptic();
+    setStep({ name: 'restored', contents: result.value });
   }
 
   async function handleSheetClosed(): Promise<void> {

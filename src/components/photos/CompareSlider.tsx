@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/constants/theme';
 import type { PhotoPair } from '@/engine/photoTimeline';
 
-import { stageStyle } from './photoLayout';
+import { viewportStyle } from './photoLayout';
 import { StoredImage } from './StoredImage';
 
 const INITIAL_PERCENT = 50;
@@ -17,7 +17,7 @@ const STEP_PERCENT = 10;
 const LINE_WIDTH = 2;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-function limitPercent(percent: number): number {
+function clampPercent(percent: number): number {
   'worklet';
   return Math.min(100, Math.max(0, percent));
 }
@@ -26,9 +26,9 @@ function limitPercent(percent: number): number {
 export function CompareSlider({ pair: [left, right] }: { pair: PhotoPair }): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  // The shared value follows the finger; the state is the resting value that screen readers hear.
+  // `percent` updates on each frame of a drag; `committedPercent`, for screen readers, at its end.
   const percent = useSharedValue(INITIAL_PERCENT);
-  const [restingPercent, setRestingPercent] = useState(INITIAL_PERCENT);
+  const [committedPercent, setCommittedPercent] = useState(INITIAL_PERCENT);
 
   // The clip moves left and its image moves back by as much, which needs no layout pass.
   const clipStyle = useAnimatedStyle(() => ({
@@ -44,14 +44,14 @@ export function CompareSlider({ pair: [left, right] }: { pair: PhotoPair }): Rea
   const dragGesture = Gesture.Pan()
     .withTestId('compareDivider')
     .activeOffsetX([-SPACING.xs, SPACING.xs])
-    .onUpdate(({ x }) => percent.set(limitPercent((x / width) * 100)))
-    .onEnd(() => scheduleOnRN(setRestingPercent, Math.round(percent.get())));
+    .onUpdate(({ x }) => percent.set(clampPercent((x / width) * 100)))
+    .onEnd(() => scheduleOnRN(setCommittedPercent, Math.round(percent.get())));
 
   function stepDivider({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? STEP_PERCENT : -STEP_PERCENT;
-    const nextPercent = limitPercent(restingPercent + step);
+    const nextPercent = clampPercent(committedPercent + step);
     percent.set(nextPercent);
-    setRestingPercent(nextPercent);
+    setCommittedPercent(nextPercent);
   }
 
   return (
@@ -63,12 +63,12 @@ export function CompareSlider({ pair: [left, right] }: { pair: PhotoPair }): Rea
         aria-label="Divider between the photos"
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={restingPercent}
-        aria-valuetext={`${restingPercent}% left photo, ${100 - restingPercent}% right photo`}
+        aria-valuenow={committedPercent}
+        aria-valuetext={`${committedPercent}% left photo, ${100 - committedPercent}% right photo`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepDivider}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={stageStyle}
+        style={viewportStyle}
       >
         <StoredImage path={right.fileUri} />
         <Animated.View style={[styles.clip, clipStyle]}>

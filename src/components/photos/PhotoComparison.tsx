@@ -24,7 +24,7 @@ import { selectVisitPhotos } from '@/state/photoSelectors';
 import { selectLocale } from '@/state/selectors';
 
 import { CompareSlider } from './CompareSlider';
-import { stageStyle } from './photoLayout';
+import { viewportStyle } from './photoLayout';
 import { PhotoStrip } from './PhotoStrip';
 import { StoredImage } from './StoredImage';
 
@@ -44,7 +44,7 @@ function SideBySide({ pair: [left, right] }: { pair: PhotoPair }): ReactElement 
   const styles = useStyles();
   const maxHeight = useWindowDimensions().width * SIDE_BY_SIDE_HEIGHT_RATIO;
   return (
-    <Column justify="center" style={stageStyle}>
+    <Column justify="center" style={viewportStyle}>
       <Row gap="sm" align="stretch" style={[styles.halves, { maxHeight }]}>
         <StoredImage path={left.fileUri} style={styles.half} />
         <StoredImage path={right.fileUri} style={styles.half} />

@@ -40,9 +40,9 @@ export function PhotoViewer({ photo, onSelect, onDelete }: PhotoViewerProps): Re
   const visitPhotos = filterPhotos(photos, { visitId: photo.treatmentId, zoneId: null });
   const pair = choosePair(visitPhotos.length > 1 ? visitPhotos : photos, photo);
 
-  function selectNeighbor(step: number): void {
-    const neighbor = visitPhotos[visitPhotos.indexOf(photo) + step];
-    if (neighbor) onSelect(neighbor);
+  function selectAdjacentPhoto(step: number): void {
+    const adjacentPhoto = visitPhotos[visitPhotos.indexOf(photo) + step];
+    if (adjacentPhoto) onSelect(adjacentPhoto);
   }
 
   return (
@@ -77,7 +77,7 @@ export function PhotoViewer({ photo, onSelect, onDelete }: PhotoViewerProps): Re
         key={photo.id}
         path={photo.fileUri}
         label={describePhoto(photo, locale)}
-        onSwipe={selectNeighbor}
+        onSwipe={selectAdjacentPhoto}
       />
       <Column align="center">
         <Text variant="section" align="center">

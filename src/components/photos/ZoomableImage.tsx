@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADII, SPACING } from '@/constants/layout';
 
-import { PHOTO_ASPECT_RATIO, stageStyle } from './photoLayout';
+import { PHOTO_ASPECT_RATIO, viewportStyle } from './photoLayout';
 import { StoredImage } from './StoredImage';
 
 const MAX_SCALE = 5;
@@ -14,7 +14,7 @@ const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
 
 /** Keeps the edges of a zoomed image from moving inside the frame. */
-function limitOffset(offset: number, imageLength: number, frameLength: number): number {
+function clampOffset(offset: number, imageLength: number, frameLength: number): number {
   'worklet';
   const maxOffset = Math.max(0, imageLength - frameLength) / 2;
   return Math.min(maxOffset, Math.max(-maxOffset, offset));
@@ -39,8 +39,8 @@ export function ZoomableImage({ path, label, onSwipe }: ZoomableImageProps): Rea
   const offsetY = useSharedValue(0);
   const imageStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: limitOffset(offsetX.get(), imageWidth * scale.get(), width) },
-      { translateY: limitOffset(offsetY.get(), imageHeight * scale.get(), height) },
+      { translateX: clampOffset(offsetX.get(), imageWidth * scale.get(), width) },
+      { translateY: clampOffset(offsetY.get(), imageHeight * scale.get(), height) },
       { scale: scale.get() },
     ],
   }));
@@ -64,8 +64,8 @@ export function ZoomableImage({ path, label, onSwipe }: ZoomableImageProps): Rea
   const dragGesture = Gesture.Pan()
     .enabled(isZoomed)
     .onChange(({ changeX, changeY }) => {
-      offsetX.set(limitOffset(offsetX.get() + changeX, imageWidth * scale.get(), width));
-      offsetY.set(limitOffset(offsetY.get() + changeY, imageHeight * scale.get(), height));
+      offsetX.set(clampOffset(offsetX.get() + changeX, imageWidth * scale.get(), width));
+      offsetY.set(clampOffset(offsetY.get() + changeY, imageHeight * scale.get(), height));
     });
 
   const swipeGesture = Gesture.Pan()
@@ -87,7 +87,7 @@ export function ZoomableImage({ path, label, onSwipe }: ZoomableImageProps): Rea
       <View
         collapsable={false}
         onLayout={(event) => setSize(event.nativeEvent.layout)}
-        style={stageStyle}
+        style={viewportStyle}
       >
         <Animated.View style={[styles.canvas, imageStyle]}>
           <StoredImage

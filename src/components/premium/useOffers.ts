@@ -17,7 +17,7 @@ export function useOffers(): OffersQuery {
   const isLoading = offers === null;
 
   useEffect(() => {
-    if (isLoading) dispatch(loadOffers()).then((answer) => setOffers(answer ?? []));
+    if (isLoading) dispatch(loadOffers()).then((loadedOffers) => setOffers(loadedOffers ?? []));
   }, [dispatch, isLoading]);
 
   return { isLoading, offers: offers ?? [], reloadOffers: () => setOffers(null) };

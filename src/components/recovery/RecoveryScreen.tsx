@@ -23,7 +23,7 @@ const FAULT_MESSAGES: Record<LoadFault, string> = {
 export function RecoveryScreen({ fault }: { fault: LoadFault }): ReactElement {
   const dispatch = useAppDispatch();
   const [retryState, setRetryState] = useState<'idle' | 'running' | 'failed'>('idle');
-  const isNewer = fault === 'newerSchema';
+  const isNewerSchema = fault === 'newerSchema';
 
   async function retryLaunch(): Promise<void> {
     setRetryState('running');
@@ -35,20 +35,20 @@ export function RecoveryScreen({ fault }: { fault: LoadFault }): ReactElement {
   return (
     <Screen>
       <EmptyState
-        icon={isNewer ? 'arrow-up-circle-outline' : 'shield-outline'}
-        title={isNewer ? 'Update the app' : 'Couldn’t open your log'}
+        icon={isNewerSchema ? 'arrow-up-circle-outline' : 'shield-outline'}
+        title={isNewerSchema ? 'Update the app' : 'Couldn’t open your log'}
         message={`${FAULT_MESSAGES[fault]} Nothing has been changed or deleted.`}
       >
         <Button label="Retry" isBusy={retryState === 'running'} onPress={retryLaunch} />
         {retryState === 'failed' && (
           <Text role="alert" variant="caption" tone="danger" align="center">
-            {isNewer
+            {isNewerSchema
               ? 'This version still can’t open it.'
               : 'It still won’t open. Try an option below.'}
           </Text>
         )}
       </EmptyState>
-      {!isNewer && <RecoveryOptions />}
+      {!isNewerSchema && <RecoveryOptions />}
     </Screen>
   );
 }
