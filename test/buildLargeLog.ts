@@ -4,7 +4,7 @@ import { buildDocument, buildPhoto, buildProvider, buildTreatment } from './buil
 
 const ZONE_IDS = ['forehead', 'crowsFeetL', 'crowsFeetR', 'nasolabialL', 'nasolabialR'];
 
-/** Document fields for `visitCount` visits of 5 zones and 2 photos, with ids as long as a phone's. */
+/** Document fields for `visitCount` visits of 5 zones and 2 photos, with UUIDs as on a device. */
 export function buildLargeLog(visitCount) {
   const provider = buildProvider({ id: randomUUID() });
   const treatments = Array.from({ length: visitCount }, (_, index) =>

@@ -21,7 +21,7 @@ function launchApp({ url = '/history', appLockEnabled = true, ...authenticatorFi
 }
 
 /** Returns to the foreground after `elapsedSeconds`, and refuses the prompt if there is one. */
-async function leaveAndReturn(services, elapsedSeconds, status = 'background') {
+async function resumeAppAfter(services, elapsedSeconds, status = 'background') {
   services.authenticator.isAccepted = false;
   await changeAppState(status);
   services.system.setNow(LAUNCH_TIME_MS + elapsedSeconds * 1000);
@@ -57,7 +57,7 @@ describe('at launch', () => {
   it('does not prompt again when a refused prompt returns to the foreground', async () => {
     const { services } = await launchApp({ isAccepted: false });
 
-    await leaveAndReturn(services, 1);
+    await resumeAppAfter(services, 1);
 
     expect(services.authenticator.promptCount).toBe(1);
   });
@@ -82,7 +82,7 @@ describe('on return to the foreground', () => {
   it('stays unlocked after 59 seconds', async () => {
     const { services } = await launchApp();
 
-    await leaveAndReturn(services, 59);
+    await resumeAppAfter(services, 59);
 
     expect(queryHistory()).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('on return to the foreground', () => {
   it('locks after 60 seconds and hides the routes from screen readers', async () => {
     const { services } = await launchApp();
 
-    await leaveAndReturn(services, 60);
+    await resumeAppAfter(services, 60);
 
     expect(screen.getByText(LOCKED_TEXT)).toBeOnTheScreen();
     expect(queryHistory()).toBeNull();
@@ -99,7 +99,7 @@ describe('on return to the foreground', () => {
   it('locks when the clock moved backwards', async () => {
     const { services } = await launchApp();
 
-    await leaveAndReturn(services, -3600);
+    await resumeAppAfter(services, -3600);
 
     expect(screen.getByText(LOCKED_TEXT)).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('on return to the foreground', () => {
   it('does not count time under a system prompt', async () => {
     const { services } = await launchApp();
 
-    await leaveAndReturn(services, 600, 'inactive');
+    await resumeAppAfter(services, 600, 'inactive');
 
     expect(queryHistory()).toBeOnTheScreen();
   });
@@ -141,7 +141,7 @@ describe('on return to the foreground', () => {
   it('never locks while app lock is off', async () => {
     const { services } = await launchApp({ appLockEnabled: false });
 
-    await leaveAndReturn(services, 600);
+    await resumeAppAfter(services, 600);
 
     expect(queryHistory()).toBeOnTheScreen();
   });
@@ -150,7 +150,7 @@ describe('on return to the foreground', () => {
 it('keeps the log form’s draft across a lock', async () => {
   const { user, services } = await launchApp({ url: '/log' });
   await enterText(user, 'Notes', 'Lighter on the brows');
-  await leaveAndReturn(services, 60);
+  await resumeAppAfter(services, 60);
   services.authenticator.isAccepted = true;
 
   await pressButton(user, 'Unlock');
@@ -165,7 +165,7 @@ describe('a sheet that is open when the app locks', () => {
     app = await launchApp({ url: '/photos' });
     await pressButton(app.user, 'Add photo');
     await app.user.press(screen.getByRole('radio', { name: 'After' }));
-    await leaveAndReturn(app.services, 60);
+    await resumeAppAfter(app.services, 60);
   });
 
   it('leaves the screen', () => {
@@ -244,7 +244,7 @@ describe('the App lock screen', () => {
     const { services } = await openSettings({ appLockEnabled: false, hasPasscode: false });
     services.authenticator.hasPasscode = true;
 
-    await leaveAndReturn(services, 30);
+    await resumeAppAfter(services, 30);
 
     expect(screen.queryByText('This phone has no passcode')).toBeNull();
   });

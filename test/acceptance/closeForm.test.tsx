@@ -1,8 +1,7 @@
-import { fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
-import { renderApp, settleApp } from '../renderApp';
-import { enterText, pressButton } from '../screenActions';
+import { renderApp } from '../renderApp';
+import { doubleTapButton, enterText, pressButton } from '../screenActions';
 
 async function closeChangedForm() {
   const { user } = await renderApp({ url: '/log' });
@@ -37,10 +36,7 @@ it('leaves a changed form after "Discard"', async () => {
 
 it('has only one form to close after a double tap on Log treatment', async () => {
   const { user } = await renderApp();
-  const logButton = screen.getByRole('button', { name: 'Log treatment' });
-  fireEvent.press(logButton);
-  fireEvent.press(logButton);
-  await settleApp();
+  await doubleTapButton('Log treatment');
 
   await pressButton(user, 'Close');
 

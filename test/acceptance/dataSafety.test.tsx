@@ -68,7 +68,7 @@ describe('Back up and restore', () => {
     expect(services.files.cacheFiles.size).toBe(1);
   });
 
-  it('takes the date back when the user did not save the file', async () => {
+  it('reverts the backup date when the user did not save the file', async () => {
     const { user } = await openBackupScreen();
     await pressButton(user, 'Back up now');
     await pressButton(user, 'Save backup');
@@ -113,16 +113,22 @@ describe('Back up and restore', () => {
     expect(listVisitIds(app.services)).toEqual(['visit-1', 'visit-2', 'visit-3']);
   });
 
-  it('keeps the log and deletes the picked copy after Cancel', async () => {
+  it('keeps the log after Cancel', async () => {
     const app = await openBackupScreen();
 
     await pickBackup(app, BACKUP);
     await pressButton(app.user, 'Cancel');
 
-    expect([listVisitIds(app.services), app.services.files.cacheFiles.size]).toEqual([
-      ['visit'],
-      0,
-    ]);
+    expect(listVisitIds(app.services)).toEqual(['visit']);
+  });
+
+  it('deletes the picked copy after Cancel', async () => {
+    const app = await openBackupScreen();
+
+    await pickBackup(app, BACKUP);
+    await pressButton(app.user, 'Cancel');
+
+    expect(app.services.files.cacheFiles.size).toBe(0);
   });
 
   it('says that an image is missing before it replaces anything', async () => {
@@ -185,17 +191,15 @@ describe('Delete all data', () => {
     const app = await openDeleteScreen();
     const { files, notifications } = app.services;
     notifications.deliveredCount = 1;
-    expect([files.privateFiles.size, notifications.pending.length]).toEqual([2, 1]);
+    expect(files.privateFiles.size).toBe(2);
+    expect(notifications.pending).toHaveLength(1);
 
     await confirmDeletion(app);
     await pressButton(app.user, 'Done');
 
     expect(screen.getByText('No treatments yet')).toBeOnTheScreen();
-    expect([
-      files.privateFiles.size,
-      notifications.pending.length,
-      notifications.deliveredCount,
-    ]).toEqual([0, 0, 0]);
+    expect(files.privateFiles.size).toBe(0);
+    expect(notifications).toMatchObject({ pending: [], deliveredCount: 0 });
   });
 
   it('leaves Z9 in no storage value, file or snapshot', async () => {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { buildProvider } from '../builders';
-import { BEFORE_LABEL, photos, treatments } from '../photoScreens';
+import { BEFORE_LABEL, photos, treatments } from '../photoFixtures';
 import { renderApp } from '../renderApp';
 import { doubleTapButton } from '../screenActions';
 

@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
 import { createCustomProduct } from '@/engine/products';
@@ -6,10 +5,16 @@ import { createCustomProduct } from '@/engine/products';
 import { buildProvider, buildTreatment } from '../builders';
 import { readStoredDocument } from '../createTestServices';
 import { chooseRadio, fillRow, searchProduct, toggleCheckbox } from '../formActions';
-import { relaunchApp, renderApp, settleApp } from '../renderApp';
-import { chooseDate, chooseOption, enterText, pressButton, tapZone } from '../screenActions';
-
-const readRows = (services) => readStoredDocument(services).zoneTreatments;
+import { relaunchApp, renderApp } from '../renderApp';
+import {
+  chooseDate,
+  chooseOption,
+  doubleTapButton,
+  enterText,
+  pressButton,
+  tapZone,
+} from '../screenActions';
+import { readZoneTreatments } from '../serviceQueries';
 
 async function openFilledForm(options = {}) {
   const app = await renderApp({ url: '/log', ...options });
@@ -73,7 +78,7 @@ describe('bad input', () => {
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(Object.values(fields)[0])).toBeOnTheScreen();
-    expect(readRows(services)).toEqual([]);
+    expect(readZoneTreatments(services)).toEqual([]);
   });
 
   it('rejects a future date', async () => {
@@ -83,7 +88,7 @@ describe('bad input', () => {
     await pressButton(user, 'Save');
 
     expect(screen.getByText('The date can’t be in the future.')).toBeOnTheScreen();
-    expect(readRows(services)).toEqual([]);
+    expect(readZoneTreatments(services)).toEqual([]);
   });
 
   it('requires a zone', async () => {
@@ -108,12 +113,9 @@ describe('saving', () => {
   it('stores one visit after a double tap', async () => {
     const { services } = await openFilledForm();
 
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await settleApp();
+    await doubleTapButton('Save');
 
-    expect(readRows(services)).toHaveLength(1);
+    expect(readZoneTreatments(services)).toHaveLength(1);
   });
 
   it('keeps the input after a failed write, and saves it on retry', async () => {
@@ -124,10 +126,10 @@ describe('saving', () => {
 
     await pressButton(user, 'Try again');
 
-    expect(readRows(services)).toMatchObject([{ amount: 20, priceCents: 24000 }]);
+    expect(readZoneTreatments(services)).toMatchObject([{ amount: 20, priceCents: 24000 }]);
   });
 
-  it('keeps the right values when an earlier row is removed', async () => {
+  it('keeps a row’s values when an earlier row is removed', async () => {
     const { user, services } = await openFilledForm();
     await tapZone('chin');
     await fillRow(user, 'Chin', { amount: '6', price: '70' });
@@ -135,7 +137,9 @@ describe('saving', () => {
     await pressButton(user, 'Remove Forehead');
     await pressButton(user, 'Save');
 
-    expect(readRows(services)).toMatchObject([{ zoneId: 'chin', amount: 6, priceCents: 7000 }]);
+    expect(readZoneTreatments(services)).toMatchObject([
+      { zoneId: 'chin', amount: 6, priceCents: 7000 },
+    ]);
   });
 
   it('stores a pair chosen from the list as two halves', async () => {
@@ -147,7 +151,7 @@ describe('saving', () => {
 
     await pressButton(user, 'Save');
 
-    expect(readRows(services)).toMatchObject([
+    expect(readZoneTreatments(services)).toMatchObject([
       { zoneId: 'masseterL', amount: 12.5, priceCents: 5001 },
       { zoneId: 'masseterR', amount: 12.5, priceCents: 5000 },
     ]);
@@ -162,7 +166,7 @@ describe('saving', () => {
 
     await pressButton(user, 'Save');
 
-    expect(readRows(services).map((row) => row.lotNumber)).toEqual(['C48', 'C48']);
+    expect(readZoneTreatments(services).map((row) => row.lotNumber)).toEqual(['C48', 'C48']);
   });
 });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { buildTreatments } from '../builders';
 import { createTestServices } from '../createTestServices';
 import { renderApp, settleApp } from '../renderApp';
-import { pressButton } from '../screenActions';
+import { doubleTapButton, pressButton } from '../screenActions';
 
 /** Opens the Paywall from History, after setting `switches` on the fake store. */
 async function openPaywall({ next, ...switches } = {}) {
@@ -66,23 +66,26 @@ describe('buying', () => {
   it('starts one purchase on a double tap', async () => {
     const { billing } = await openPaywall();
     const purchase = jest.spyOn(billing, 'purchase');
-    const button = screen.getByRole('button', { name: 'Start free trial' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapButton('Start free trial');
 
     expect(purchase).toHaveBeenCalledTimes(1);
   });
 
-  it('replaces the Paywall with `next`', async () => {
+  it('continues to `next`', async () => {
     const { user } = await openPaywall({ next: '/settings/terms' });
 
     await pressButton(user, 'Start free trial');
+
     expect(screen).toHavePathname('/settings/terms');
+  });
+
+  it('removes the Paywall from the stack', async () => {
+    const { user } = await openPaywall({ next: '/settings/terms' });
+    await pressButton(user, 'Start free trial');
 
     await pressButton(user, 'Back');
+
     expect(screen).toHavePathname('/history');
   });
 

@@ -5,15 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createTestServices } from '../createTestServices';
 import { failWritesAfter } from '../failWritesAfter';
 import { chooseRadio } from '../formActions';
-import {
-  BEFORE_LABEL,
-  AFTER_LABEL,
-  treatments,
-  photos,
-  getImages,
-  listImageUris,
-  listTileLabels,
-} from '../photoScreens';
+import { AFTER_LABEL, BEFORE_LABEL, photos, treatments } from '../photoFixtures';
+import { getImages, listImageUris, listTileLabels } from '../photoQueries';
 import { renderApp, settleApp } from '../renderApp';
 import { chooseDate, chooseOption, pressButton } from '../screenActions';
 

@@ -3,15 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { buildPhoto, buildTreatment, buildTreatments } from '../builders';
 import { createTestServices, readStoredDocument } from '../createTestServices';
 import { chooseRadio } from '../formActions';
-import {
-  BEFORE_LABEL,
-  AFTER_LABEL,
-  toTimestamp,
-  treatments,
-  photos,
-  getImages,
-  listTileLabels,
-} from '../photoScreens';
+import { AFTER_LABEL, BEFORE_LABEL, photos, toTimestamp, treatments } from '../photoFixtures';
+import { getImages, listTileLabels } from '../photoQueries';
 import { renderApp } from '../renderApp';
 import { chooseOption, pressButton } from '../screenActions';
 

@@ -5,11 +5,9 @@ import { readStoredDocument } from '../createTestServices';
 import { chooseProduct, chooseRadio, fillRow, toggleCheckbox } from '../formActions';
 import { relaunchApp, renderApp } from '../renderApp';
 import { chooseOption, enterText, pressButton, tapZone, toggleSwitch } from '../screenActions';
+import { listReminderDates, readZoneTreatments } from '../serviceQueries';
 
-const readRows = (services) => readStoredDocument(services).zoneTreatments;
-const listReminderDates = (services) => services.notifications.pending.map(({ date }) => date);
-
-async function openThreeAreas() {
+async function openFormWithThreeZones() {
   const app = await renderApp({ url: '/log' });
   for (const zoneId of ['forehead', 'glabella', 'chin']) await tapZone(zoneId);
   await chooseProduct(app.user, 'Forehead', 'Botox');
@@ -59,7 +57,7 @@ describe('Repeat', () => {
 });
 
 it('prices 20 + 20 + 24 units from one rate of $12', async () => {
-  const { user, services } = await openThreeAreas();
+  const { user, services } = await openFormWithThreeZones();
   await chooseRadio(user, 'Per unit');
   await enterText(user, 'Botox price per unit', '12');
   await fillRow(user, 'Forehead', { amount: '20' });
@@ -68,12 +66,12 @@ it('prices 20 + 20 + 24 units from one rate of $12', async () => {
 
   await pressButton(user, 'Save');
 
-  expect(readRows(services).map((row) => row.priceCents)).toEqual([24000, 24000, 28800]);
+  expect(readZoneTreatments(services).map((row) => row.priceCents)).toEqual([24000, 24000, 28800]);
 });
 
-describe('three areas for a flat £280, units not told', () => {
+describe('three zones for a flat £280, units not told', () => {
   async function saveFlatVisit() {
-    const app = await openThreeAreas();
+    const app = await openFormWithThreeZones();
     await chooseOption(app.user, 'Currency', 'GBP · British Pound');
     await chooseRadio(app.user, 'One total');
     await enterText(app.user, 'Total price', '280');
@@ -87,7 +85,7 @@ describe('three areas for a flat £280, units not told', () => {
   it('stores no dose, and prices that sum to exactly £280', async () => {
     const { services } = await saveFlatVisit();
 
-    expect(readRows(services)).toMatchObject([
+    expect(readZoneTreatments(services)).toMatchObject([
       { amount: null, priceCents: 9334, currency: 'GBP' },
       { amount: null, priceCents: 9333, currency: 'GBP' },
       { amount: null, priceCents: 9333, currency: 'GBP' },

@@ -76,7 +76,8 @@ describe('the recovery screen', () => {
       await pressButton(user, new RegExp(`^${optionName}`));
 
       expect(screen.getByText(/need your face, fingerprint or passcode/)).toBeOnTheScreen();
-      expect([screen.queryByText('Cancel'), services.sharing.requests]).toEqual([null, []]);
+      expect(screen.queryByText('Cancel')).toBeNull();
+      expect(services.sharing.requests).toEqual([]);
     },
   );
 

@@ -3,8 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildTreatment } from '../builders';
 import { renderApp } from '../renderApp';
 import { chooseDate, pressButton, toggleSwitch } from '../screenActions';
-
-const listReminderDates = (services) => services.notifications.pending.map(({ date }) => date);
+import { listReminderDates } from '../serviceQueries';
 
 describe('lip filler dissolved on day 40', () => {
   async function reportDissolved() {
@@ -17,11 +16,21 @@ describe('lip filler dissolved on day 40', () => {
     return app;
   }
 
-  it('is worn off, has no reminder and keeps its spend', async () => {
-    const { services } = await reportDissolved();
+  it('is worn off', async () => {
+    await reportDissolved();
 
     expect(screen.getByText('Worn off')).toBeOnTheScreen();
+  });
+
+  it('has no reminder', async () => {
+    const { services } = await reportDissolved();
+
     expect(listReminderDates(services)).toEqual([]);
+  });
+
+  it('keeps its spend', async () => {
+    await reportDissolved();
+
     expect(screen.getByText('$650')).toBeOnTheScreen();
   });
 

@@ -17,7 +17,7 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
-// React Native's own mock never calls `onDismiss`, which iOS calls when a modal has left the screen.
+// React Native's own mock never calls `onDismiss`, which iOS calls after a modal's dismissal.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useEffect, useEffectEvent, useRef } = require('react');
   function Modal(props) {

@@ -1,6 +1,3 @@
-import { Image } from 'expo-image';
-import { screen } from 'expo-router/testing-library';
-
 import { buildPhoto, buildTreatment } from './builders';
 
 export const BEFORE_LABEL = 'Before photo, Nov 1, 2026, Treatment day, Whole face';
@@ -21,10 +18,3 @@ export const photos = [
     takenAt: toTimestamp('2026-11-15'),
   }),
 ];
-
-export const getImages = () => screen.UNSAFE_getAllByType(Image);
-export const listImageUris = () => getImages().map((image) => image.props.source.uri);
-export const listTileLabels = () =>
-  screen
-    .queryAllByRole('button', { name: / photo, / })
-    .map((tile) => tile.props.accessibilityLabel);
