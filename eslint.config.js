@@ -10,6 +10,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   from: LAYERS.slice(0, index + 1),
 }));
 
+const PUSH_MESSAGE = 'Use router.navigate, which opens one screen after a double tap.';
 const NETWORK_MESSAGE = 'Evenfall makes no network requests.';
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NETWORK_METHODS = [
@@ -84,6 +85,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...NETWORK_METHODS.map((property) => ({ property, message: NETWORK_MESSAGE })),
+        { object: 'router', property: 'push', message: PUSH_MESSAGE },
       ],
       'no-restricted-imports': ['error', { paths: RESTRICTED_PACKAGES }],
     },

@@ -32,7 +32,7 @@ function FilteredHistory(): ReactElement {
   const [filter, setFilter] = useState(EMPTY_HISTORY_FILTER);
   const matchingVisits = useMemo(() => filterVisits(visits, filter), [visits, filter]);
   const photosButton = (
-    <IconButton icon="images-outline" label="Photos" onPress={() => router.push('/photos')} />
+    <IconButton icon="images-outline" label="Photos" onPress={() => router.navigate('/photos')} />
   );
   const header = (
     <>

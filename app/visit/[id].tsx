@@ -38,7 +38,7 @@ export default function VisitScreen(): ReactElement {
     setIsDeleteOpen(true);
   }
 
-  const editButton = <TextButton label="Edit" onPress={() => router.push(`/log?edit=${id}`)} />;
+  const editButton = <TextButton label="Edit" onPress={() => router.navigate(`/log?edit=${id}`)} />;
   return (
     <Screen
       hasHero
@@ -52,7 +52,7 @@ export default function VisitScreen(): ReactElement {
               key={records[0].id}
               title={formatZoneList(records.map((record) => record.zoneId))}
               records={records}
-              onPress={() => router.push(`/zone/${records[0].zoneId}`)}
+              onPress={() => router.navigate(`/zone/${records[0].zoneId}`)}
             />
           ))}
         </RowGroup>

@@ -8,6 +8,11 @@ import { renderApp } from '../renderApp';
 import { doubleTapButton } from '../screenActions';
 
 it.each([
+  ['/', /Next to fade/],
+  ['/history', /^Nov 1, 2026/],
+  ['/history', 'Photos'],
+  ['/settings', /^Providers/],
+  ['/zone/forehead', /^Typical duration/],
   ['/photos', BEFORE_LABEL],
   ['/photos', 'Compare photos of Nov 1, 2026'],
   ['/photos', /^Visit on/],

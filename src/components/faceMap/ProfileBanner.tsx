@@ -15,7 +15,7 @@ export function ProfileBanner({ view }: { view: FaceView }): ReactNode {
       icon="lock-closed-outline"
       tone="fading"
       message="Logging on the left and right profiles is part of Premium."
-      action={{ label: 'See Premium', onPress: () => router.push('/paywall') }}
+      action={{ label: 'See Premium', onPress: () => router.navigate('/paywall') }}
     />
   );
 }

@@ -39,7 +39,7 @@ export const VisitCard = memo(function VisitCard({ visit }: { visit: Visit }): R
   return (
     <Card
       accessibilityLabel={accessibilityLabel}
-      onPress={() => router.push(`/visit/${visit.id}`)}
+      onPress={() => router.navigate(`/visit/${visit.id}`)}
       style={styles.card}
     >
       <FaceThumbnail zoneIds={zoneIds} />

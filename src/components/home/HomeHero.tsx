@@ -46,7 +46,7 @@ export function HomeHero({ view, onViewChange }: HomeHeroProps): ReactElement {
           width={mapWidth}
           appearances={zoneStates}
           defaultAppearance="untreated"
-          onZonePress={(zoneId) => router.push(`/zone/${zoneId}`)}
+          onZonePress={(zoneId) => router.navigate(`/zone/${zoneId}`)}
         />
         {zoneStates.size > 0 && <FaceLegend />}
       </Column>

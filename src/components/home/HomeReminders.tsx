@@ -22,7 +22,7 @@ function ReminderRow({ group }: { group: ReminderGroup }): ReactElement {
   const [{ zoneId, state, fireDate, wearOffDate }] = group;
   const rowProps = {
     title: formatReminderTitle(group),
-    onPress: () => router.push(`/zone/${zoneId}`),
+    onPress: () => router.navigate(`/zone/${zoneId}`),
   };
 
   if (state === 'scheduled') {
@@ -58,7 +58,7 @@ export function HomeReminders(): ReactNode {
             icon="lock-closed-outline"
             title={formatCount(lockedCount, 'later reminder')}
             accessory={<Badge label="Premium" />}
-            onPress={() => router.push('/paywall')}
+            onPress={() => router.navigate('/paywall')}
           />
         )}
       </RowGroup>

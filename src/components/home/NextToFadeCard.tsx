@@ -51,7 +51,7 @@ export function NextToFadeCard(): ReactElement {
       ? 'Wears off today'
       : `wears off ${formatShortDate(countdown.wearOffDate, locale, today)}`;
   return (
-    <Card onPress={() => router.push(`/zone/${countdown.zoneId}`)} style={styles.card}>
+    <Card onPress={() => router.navigate(`/zone/${countdown.zoneId}`)} style={styles.card}>
       <Row fill wrap gap="md">
         <CountdownRing countdown={countdown} />
         <CardText

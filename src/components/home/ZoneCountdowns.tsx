@@ -19,7 +19,7 @@ export function ZoneCountdowns(): ReactElement {
             key={group[0].zoneId}
             title={formatZoneList(group.map(({ zoneId }) => zoneId))}
             group={group}
-            onPress={() => router.push(`/zone/${group[0].zoneId}`)}
+            onPress={() => router.navigate(`/zone/${group[0].zoneId}`)}
           />
         ))}
       </RowGroup>

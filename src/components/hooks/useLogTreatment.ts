@@ -14,7 +14,6 @@ export function useLogTreatment(): (params?: FormParams) => void {
   const store = useAppStore();
   return (params = {}) => {
     const formPath = getLogPath(params);
-    // Unlike `push`, `navigate` opens one screen after a double tap.
     if (selectAccess(store.getState()).canCreateTreatment) router.navigate(formPath);
     else router.navigate({ pathname: '/paywall', params: { next: formPath } });
   };

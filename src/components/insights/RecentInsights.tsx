@@ -24,7 +24,7 @@ export function RecentInsights({ windowDays }: { windowDays: number }): ReactEle
       <Banner
         icon="lock-closed-outline"
         message={`You’re seeing the last ${windowDays} days. Premium shows every year.`}
-        action={{ label: 'Unlock full history', onPress: () => router.push('/paywall') }}
+        action={{ label: 'Unlock full history', onPress: () => router.navigate('/paywall') }}
       />
       {period.visits.length > 0 ? (
         <PeriodInsights {...period} title={`Last ${windowDays} days`} />

@@ -10,7 +10,7 @@ export function useNotificationTaps(): void {
   useEffect(
     () =>
       notifications.subscribeToTaps((zoneId) => {
-        if (isZoneId(zoneId)) router.push(`/zone/${zoneId}`);
+        if (isZoneId(zoneId)) router.navigate(`/zone/${zoneId}`);
       }),
     [notifications],
   );

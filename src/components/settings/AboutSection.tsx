@@ -14,22 +14,22 @@ export function AboutSection(): ReactElement {
           icon="card-outline"
           title="Subscription"
           subtitle="Manage or restore purchases"
-          onPress={() => router.push('/settings/subscription')}
+          onPress={() => router.navigate('/settings/subscription')}
         />
         <ListRow
           icon="information-circle-outline"
           title="Disclaimer"
-          onPress={() => router.push('/settings/disclaimer')}
+          onPress={() => router.navigate('/settings/disclaimer')}
         />
         <ListRow
           icon="shield-checkmark-outline"
           title="Privacy"
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         <ListRow
           icon="reader-outline"
           title="Terms"
-          onPress={() => router.push('/settings/terms')}
+          onPress={() => router.navigate('/settings/terms')}
         />
         <ListRow
           icon="phone-portrait-outline"

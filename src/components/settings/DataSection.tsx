@@ -25,7 +25,7 @@ function ExportRow({ icon, title, path }: ExportRowProps): ReactElement {
       title={title}
       accessory={!canExport && <Badge label="Premium" />}
       onPress={() =>
-        router.push(canExport ? path : { pathname: '/paywall', params: { next: path } })
+        router.navigate(canExport ? path : { pathname: '/paywall', params: { next: path } })
       }
     />
   );
@@ -49,19 +49,19 @@ export function DataSection(): ReactElement {
           icon="archive-outline"
           title="Back up and restore"
           subtitle={backupText}
-          onPress={() => router.push('/settings/backup')}
+          onPress={() => router.navigate('/settings/backup')}
         />
         <ListRow
           icon="lock-closed-outline"
           title="App lock"
           value={appLockEnabled ? 'On' : 'Off'}
-          onPress={() => router.push('/settings/app-lock')}
+          onPress={() => router.navigate('/settings/app-lock')}
         />
         <ListRow
           isDestructive
           icon="trash-outline"
           title="Delete all data"
-          onPress={() => router.push('/settings/delete')}
+          onPress={() => router.navigate('/settings/delete')}
         />
       </RowGroup>
     </Section>

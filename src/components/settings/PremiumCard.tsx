@@ -23,7 +23,7 @@ export function PremiumCard(): ReactElement {
   const treatmentCount = useAppSelector(selectTreatmentCount);
   return (
     <Card
-      onPress={() => router.push(isPremium ? '/settings/subscription' : '/paywall')}
+      onPress={() => router.navigate(isPremium ? '/settings/subscription' : '/paywall')}
       style={useStyles().card}
     >
       <Mark size={40} isOnAccent />

@@ -53,18 +53,18 @@ export function TrackingSection(): ReactElement {
           icon="people-outline"
           title="Providers"
           value={providerCount > 0 ? String(providerCount) : undefined}
-          onPress={() => router.push('/settings/providers')}
+          onPress={() => router.navigate('/settings/providers')}
         />
         <ListRow
           icon="hourglass-outline"
           title="Durations"
-          onPress={() => router.push('/settings/durations')}
+          onPress={() => router.navigate('/settings/durations')}
         />
         <ListRow
           icon="notifications-outline"
           title="Reminders"
           value={remindersEnabled ? formatLeadDays(reminderLeadDays) : 'Off'}
-          onPress={() => router.push('/settings/reminders')}
+          onPress={() => router.navigate('/settings/reminders')}
         />
         <CurrencyRow
           currency={currency}
@@ -74,7 +74,7 @@ export function TrackingSection(): ReactElement {
           icon="apps-outline"
           title="Widgets"
           accessory={!canUseWidgets && <Badge label="Premium" />}
-          onPress={() => router.push('/settings/widgets')}
+          onPress={() => router.navigate('/settings/widgets')}
         />
       </RowGroup>
       <FieldError message={errorMessage} />

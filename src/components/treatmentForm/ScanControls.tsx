@@ -25,7 +25,7 @@ export function ScanButton({ scan }: { scan: ReceiptScan }): ReactElement {
         label="Scan receipt"
         icon={canScan ? 'receipt-outline' : 'lock-closed-outline'}
         disabled={scan.status === 'reading'}
-        onPress={() => (canScan ? setIsSheetOpen(true) : router.push('/paywall'))}
+        onPress={() => (canScan ? setIsSheetOpen(true) : router.navigate('/paywall'))}
       />
       <ImageSourceSheet
         title="Scan receipt"

@@ -45,7 +45,7 @@ export function TreatmentForm({ initialDraft, original, notice }: FormStart): Re
   const [isSaved, setIsSaved] = useState(false);
   const { form, handleSubmit } = useCreateDraftForm(initialDraft, { locale, maxDate });
   const { commit, isPending, errorMessage } = useCommit({
-    onPremiumRequired: () => router.push('/paywall'),
+    onPremiumRequired: () => router.navigate('/paywall'),
   });
   const [{ scrollRef, scrollToError, ...layouts }] = useState(createErrorScroller);
 

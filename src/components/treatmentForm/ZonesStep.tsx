@@ -49,7 +49,7 @@ export const ZonesStep = memo(function ZonesStep(): ReactElement {
 
   function toggleFromMap(zoneId: ZoneId): void {
     if (view === 'front' || canSelectProfile) toggleDraftZone(zoneId);
-    else router.push('/paywall');
+    else router.navigate('/paywall');
   }
 
   function toggleFromList(zoneId: ZoneId): void {
@@ -60,7 +60,7 @@ export const ZonesStep = memo(function ZonesStep(): ReactElement {
   }
 
   function openRequestedPaywall(): void {
-    if (isPaywallRequested.current) router.push('/paywall');
+    if (isPaywallRequested.current) router.navigate('/paywall');
     isPaywallRequested.current = false;
   }
 

@@ -24,7 +24,7 @@ export function UntreatedZone({ zoneId }: { zoneId: ZoneId }): ReactElement {
         <ListRow
           icon="hourglass-outline"
           title="Typical duration"
-          onPress={() => router.push(`/settings/durations?zone=${zoneId}&category=neurotoxin`)}
+          onPress={() => router.navigate(`/settings/durations?zone=${zoneId}&category=neurotoxin`)}
         />
       </RowGroup>
     </Screen>

@@ -21,14 +21,14 @@ export function ZoneActions({ status }: { status: ZoneStatus }): ReactElement {
         icon="hourglass-outline"
         title="Typical duration"
         value={`${durationDays} days`}
-        onPress={() => router.push(`/settings/durations?zone=${zoneId}&category=${category}`)}
+        onPress={() => router.navigate(`/settings/durations?zone=${zoneId}&category=${category}`)}
       />
       <WornOffRow title="It has worn off" sides={sides} />
       <ListRow
         icon="images-outline"
         title="Photos"
         value={photoCount > 0 ? String(photoCount) : undefined}
-        onPress={() => router.push(`/photos?zone=${zoneId}`)}
+        onPress={() => router.navigate(`/photos?zone=${zoneId}`)}
       />
     </RowGroup>
   );

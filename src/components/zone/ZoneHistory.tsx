@@ -29,7 +29,7 @@ export function ZoneHistory({ zoneId }: { zoneId: ZoneId }): ReactElement {
             key={record.id}
             title={`${formatDate(record.date, locale)}${touchUpRecordIds.has(record.id) ? ' · Touch-up' : ''}`}
             records={[record]}
-            onPress={() => router.push(`/visit/${record.treatmentId}`)}
+            onPress={() => router.navigate(`/visit/${record.treatmentId}`)}
           />
         ))}
         {records.length > visibleCount && (
