@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { useHasPasscode } from '@/components/appLock/useHasPasscode';
 import { verifyOwner } from '@/components/appLock/verifyOwner';
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { HibernationCard } from '@/components/reminders/HibernationCard';
 import { LeadDaysCard } from '@/components/reminders/LeadDaysCard';
 import { NotificationPreview } from '@/components/reminders/NotificationPreview';

@@ -7,7 +7,6 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
-import { navigateBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -27,16 +26,10 @@ export default function VisitScreen(): ReactElement {
   const storedVisit = useAppSelector((state) => selectVisit(state, id));
   const locale = useAppSelector(selectLocale);
   const logTreatment = useLogTreatment();
-  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   // Keeps a deleted visit on screen until its sheet has closed and the screen has left.
   const [visitToDelete, setVisitToDelete] = useState<Visit>();
   const visit = storedVisit ?? visitToDelete;
   if (!visit) return <NotFoundScreen />;
-
-  function confirmDeletion(): void {
-    setVisitToDelete(visit);
-    setIsDeleteOpen(true);
-  }
 
   const editButton = <TextButton label="Edit" onPress={() => router.navigate(`/log?edit=${id}`)} />;
   return (
@@ -75,15 +68,12 @@ export default function VisitScreen(): ReactElement {
           isDestructive
           icon="trash-outline"
           title="Delete visit"
-          onPress={confirmDeletion}
+          onPress={() => setVisitToDelete(visit)}
         />
       </RowGroup>
-      <DeleteVisitSheet
-        visit={visit}
-        isOpen={isDeleteOpen}
-        onClose={() => setIsDeleteOpen(false)}
-        onClosed={() => (storedVisit ? setVisitToDelete(undefined) : navigateBack())}
-      />
+      {visitToDelete && (
+        <DeleteVisitSheet visit={visitToDelete} onCancelled={() => setVisitToDelete(undefined)} />
+      )}
     </Screen>
   );
 }

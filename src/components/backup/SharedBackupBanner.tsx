@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { Banner } from '@/components/ui/Banner';
 import { useAppSelector } from '@/state/hooks';
 import { selectSettings } from '@/state/selectors';

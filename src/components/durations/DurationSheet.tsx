@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { useCommit } from '@/components/commit/useCommit';
 import { FaceThumbnail } from '@/components/faceMap/FaceThumbnail';
-import { useCommit } from '@/components/hooks/useCommit';
 import { DayCountField } from '@/components/settings/DayCountField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';

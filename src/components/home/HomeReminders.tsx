@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { HibernationCard } from '@/components/reminders/HibernationCard';
 import { PermissionBanner } from '@/components/reminders/PermissionBanner';
 import { Badge } from '@/components/ui/Badge';

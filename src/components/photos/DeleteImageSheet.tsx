@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmChangeSheet } from '@/components/commit/ConfirmChangeSheet';
 import { navigateBack } from '@/components/ui/navigation';
 import type { CommitThunk } from '@/state/commit';
 
@@ -18,29 +17,15 @@ export function DeleteImageSheet({
   deleteImage,
   onCancelled,
 }: DeleteImageSheetProps): ReactElement {
-  const { commit, isPending, errorMessage } = useCommit();
-  const [status, setStatus] = useState<'confirming' | 'cancelled' | 'deleted'>('confirming');
-
-  async function confirmDeletion(): Promise<void> {
-    if (await commit(deleteImage)) setStatus('deleted');
-  }
-
-  function cancelDeletion(): void {
-    if (!isPending && status === 'confirming') setStatus('cancelled');
-  }
-
   return (
-    <ConfirmSheet
-      isOpen={status === 'confirming'}
+    <ConfirmChangeSheet
+      isDestructive
       title={`Delete this ${noun}?`}
       message="It will be deleted from Evenfall, and the visit stays. This can’t be undone."
       confirmLabel={`Delete ${noun}`}
-      isDestructive
-      isBusy={isPending}
-      errorMessage={errorMessage}
-      onConfirm={confirmDeletion}
-      onClose={cancelDeletion}
-      onClosed={status === 'deleted' ? navigateBack : onCancelled}
+      change={deleteImage}
+      onCommitted={navigateBack}
+      onCancelled={onCancelled}
     />
   );
 }

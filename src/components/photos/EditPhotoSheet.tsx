@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldFrame';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { Banner } from '@/components/ui/Banner';
 import { SelectField } from '@/components/ui/SelectField';
 import { formatDate } from '@/engine/format';

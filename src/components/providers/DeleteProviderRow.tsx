@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { ConfirmChangeSheet } from '@/components/commit/ConfirmChangeSheet';
 import { RowGroup } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import type { Confirmation } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatCount } from '@/engine/format';
 import { UNSPECIFIED_PROVIDER_NAME } from '@/engine/visits';
@@ -17,10 +17,7 @@ interface DeleteProviderRowProps {
   onDeleted(): void;
 }
 
-function getConfirmationText(
-  name: string,
-  visitCount: number,
-): { title: string; message: string; confirmLabel: string } {
+function getConfirmationText(name: string, visitCount: number): Confirmation {
   if (visitCount === 0) {
     return {
       title: 'Delete this provider?',
@@ -37,14 +34,9 @@ function getConfirmationText(
 
 export function DeleteProviderRow({ provider, onDeleted }: DeleteProviderRowProps): ReactElement {
   const store = useAppStore();
-  const { commit, isPending, errorMessage } = useCommit();
-  const [status, setStatus] = useState<'idle' | 'confirming' | 'deleted'>('idle');
+  const [isConfirming, setIsConfirming] = useState(false);
   // Read once, so that the wording does not change while the confirmation closes.
   const [visitCount] = useState(() => selectProviderVisitCount(store.getState(), provider.id));
-
-  async function confirmDeletion(): Promise<void> {
-    if (await commit(deleteProvider(provider.id))) setStatus('deleted');
-  }
 
   return (
     <>
@@ -53,19 +45,18 @@ export function DeleteProviderRow({ provider, onDeleted }: DeleteProviderRowProp
           isDestructive
           icon="trash-outline"
           title="Delete provider"
-          onPress={() => setStatus('confirming')}
+          onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
-      <ConfirmSheet
-        isDestructive
-        isOpen={status === 'confirming'}
-        isBusy={isPending}
-        errorMessage={errorMessage}
-        onConfirm={confirmDeletion}
-        onClose={() => !isPending && setStatus('idle')}
-        onClosed={() => status === 'deleted' && onDeleted()}
-        {...getConfirmationText(provider.name, visitCount)}
-      />
+      {isConfirming && (
+        <ConfirmChangeSheet
+          isDestructive
+          {...getConfirmationText(provider.name, visitCount)}
+          change={deleteProvider(provider.id)}
+          onCommitted={onDeleted}
+          onCancelled={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

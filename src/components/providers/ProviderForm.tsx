@@ -1,8 +1,8 @@
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 
+import { useCommit } from '@/components/commit/useCommit';
 import { createResolver } from '@/components/hooks/createResolver';
-import { useCommit } from '@/components/hooks/useCommit';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldError } from '@/components/ui/FieldFrame';

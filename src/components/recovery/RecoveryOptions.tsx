@@ -5,6 +5,7 @@ import { verifyOwner } from '@/components/appLock/verifyOwner';
 import { LogSummaryCard } from '@/components/backup/LogSummaryCard';
 import { RestoreSheet } from '@/components/backup/RestoreSheet';
 import { useRestoreFlow } from '@/components/backup/useRestoreFlow';
+import { ConfirmChangeSheet } from '@/components/commit/ConfirmChangeSheet';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,8 +17,6 @@ import { launchApp } from '@/state/launch';
 import { readRecoveryCopy } from '@/state/recoveryCopy';
 import { restoreRecoveryCopy, shareUnreadableData, startFresh } from '@/state/recoveryThunks';
 import type { LogDocument } from '@/types/document';
-
-import { ReplaceLogSheet } from './ReplaceLogSheet';
 
 const UNLOCK_MESSAGE = 'These options need your face, fingerprint or passcode. Try again.';
 const SHARING_MESSAGE =
@@ -51,6 +50,11 @@ export function RecoveryOptions(): ReactElement {
     } finally {
       isRunning.current = false;
     }
+  }
+
+  function closeAndRelaunch(): void {
+    setOpenSheet(null);
+    dispatch(launchApp());
   }
 
   async function shareData(): Promise<void> {
@@ -94,27 +98,29 @@ export function RecoveryOptions(): ReactElement {
           onPress={() => runAuthorized(() => setOpenSheet('freshStart'))}
         />
       </RowGroup>
-      {recoveryCopy && (
-        <ReplaceLogSheet
-          isOpen={openSheet === 'recoveryCopy'}
+      {openSheet === 'recoveryCopy' && recoveryCopy && (
+        <ConfirmChangeSheet
           title="Use the recovery copy?"
           message="It replaces the log that couldn’t be opened. Your very last change may be missing."
           confirmLabel="Use this copy"
-          replaceLog={restoreRecoveryCopy(recoveryCopy)}
-          onClose={() => setOpenSheet(null)}
+          change={restoreRecoveryCopy(recoveryCopy)}
+          onCommitted={closeAndRelaunch}
+          onCancelled={() => setOpenSheet(null)}
         >
           <LogSummaryCard title="Recovery copy" summary={summarizeLog(recoveryCopy)} />
-        </ReplaceLogSheet>
+        </ConfirmChangeSheet>
       )}
-      <ReplaceLogSheet
-        isDestructive
-        isOpen={openSheet === 'freshStart'}
-        title="Start fresh?"
-        message="This deletes the unreadable log, its recovery copy and all its photos. It can’t be undone. Save the unreadable data first if you might need it later."
-        confirmLabel="Delete and start fresh"
-        replaceLog={startFresh()}
-        onClose={() => setOpenSheet(null)}
-      />
+      {openSheet === 'freshStart' && (
+        <ConfirmChangeSheet
+          isDestructive
+          title="Start fresh?"
+          message="This deletes the unreadable log, its recovery copy and all its photos. It can’t be undone. Save the unreadable data first if you might need it later."
+          confirmLabel="Delete and start fresh"
+          change={startFresh()}
+          onCommitted={closeAndRelaunch}
+          onCancelled={() => setOpenSheet(null)}
+        />
+      )}
       <RestoreSheet flow={restoreFlow} />
     </>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { DayCountField } from '@/components/settings/DayCountField';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stacks';

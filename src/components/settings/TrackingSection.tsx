@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldFrame';

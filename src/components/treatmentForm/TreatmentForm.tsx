@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { Banner } from '@/components/ui/Banner';
 import { Deferred } from '@/components/ui/Deferred';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';

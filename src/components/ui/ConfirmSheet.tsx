@@ -5,20 +5,23 @@ import { FieldError } from './FieldFrame';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmSheetProps {
-  isOpen: boolean;
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  isDestructive?: boolean;
+  children?: ReactNode;
+}
+
+interface ConfirmSheetProps extends Confirmation {
+  isOpen: boolean;
   onConfirm(): void;
   onClose(): void;
   onClosed?(): void;
-  isDestructive?: boolean;
-  isConfirmDisabled?: boolean;
+  /** Also prevents closing, which would hide a failure. */
   isBusy?: boolean;
   errorMessage?: string | null;
-  children?: ReactNode;
 }
 
 /** The one confirmation of the app. The caller closes it after `onConfirm` has succeeded. */
@@ -27,26 +30,30 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
+  onClose,
   isDestructive = false,
-  isConfirmDisabled,
   isBusy,
   errorMessage,
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
+  function requestClose(): void {
+    if (!isBusy) onClose();
+  }
+
   return (
     <Sheet
       {...sheetProps}
+      onClose={requestClose}
       footer={
         <>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            disabled={isConfirmDisabled}
             isBusy={isBusy}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} />
+          <Button label={cancelLabel} variant="plain" onPress={requestClose} />
         </>
       }
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmChangeSheet } from '@/components/commit/ConfirmChangeSheet';
+import { navigateBack } from '@/components/ui/navigation';
 import { formatCount } from '@/engine/format';
 import type { Visit } from '@/engine/visits';
 import { useAppSelector } from '@/state/hooks';
@@ -10,13 +10,12 @@ import { deleteVisit } from '@/state/visitThunks';
 
 interface DeleteVisitSheetProps {
   visit: Visit;
-  isOpen: boolean;
-  onClose(): void;
-  onClosed(): void;
+  /** Called once the sheet has closed without a deletion. */
+  onCancelled(): void;
 }
 
-export function DeleteVisitSheet({ visit, ...sheetProps }: DeleteVisitSheetProps): ReactElement {
-  const { commit, isPending, errorMessage } = useCommit();
+/** Opens when it is mounted. It must outlive the visit, because it navigates back once closed. */
+export function DeleteVisitSheet({ visit, onCancelled }: DeleteVisitSheetProps): ReactElement {
   const photoCount = useAppSelector((state) => selectPhotosByVisitId(state).get(visit.id)?.length);
   const attachments = [
     photoCount && formatCount(photoCount, 'photo'),
@@ -27,15 +26,14 @@ export function DeleteVisitSheet({ visit, ...sheetProps }: DeleteVisitSheetProps
   const attachmentText = attachments && `This also deletes ${attachments}. `;
 
   return (
-    <ConfirmSheet
-      {...sheetProps}
+    <ConfirmChangeSheet
       isDestructive
       title="Delete this visit?"
       message={`${attachmentText}Your countdowns and reminders will update. This can’t be undone.`}
       confirmLabel="Delete"
-      isBusy={isPending}
-      errorMessage={errorMessage}
-      onConfirm={async () => (await commit(deleteVisit(visit.id))) && sheetProps.onClose()}
+      change={deleteVisit(visit.id)}
+      onCommitted={navigateBack}
+      onCancelled={onCancelled}
     />
   );
 }

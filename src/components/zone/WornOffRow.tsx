@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { ListRow } from '@/components/ui/ListRow';
 import type { CountdownGroup } from '@/engine/zoneStatus';
@@ -30,7 +30,7 @@ export function WornOffRow({
         <ListRow icon="checkmark-done-outline" title={title} onPress={() => setIsSheetOpen(true)} />
       )}
       <FieldError message={errorMessage} />
-      <WornOffSheet sides={sides} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      {isSheetOpen && <WornOffSheet sides={sides} onClosed={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useCommit } from '@/components/hooks/useCommit';
+import { useCommit } from '@/components/commit/useCommit';
 import { RowGroup } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DateField } from '@/components/ui/DateField';
@@ -18,42 +18,37 @@ import { endCountdowns } from '@/state/visitThunks';
 interface WornOffSheetProps {
   /** The countdown to end, followed by its opposite side if both were treated alike. */
   sides: CountdownGroup;
-  isOpen: boolean;
-  onClose(): void;
+  onClosed(): void;
 }
 
-/** Stores the end date, then offers the elapsed days as the zone's typical duration. */
-export function WornOffSheet({ sides, isOpen, onClose }: WornOffSheetProps): ReactElement {
+/** Opens when it is mounted. Stores the end date, then offers the elapsed days as a duration. */
+export function WornOffSheet({ sides, onClosed }: WornOffSheetProps): ReactElement {
   const [countdown] = sides;
   const locale = useAppSelector(selectLocale);
   const today = useAppSelector(selectToday);
   const { commit, isPending, errorMessage } = useCommit();
+  const [isOpen, setIsOpen] = useState(true);
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [isBothSides, setIsBothSides] = useState(true);
   const [offeredDays, setOfferedDays] = useState<number | null>(null);
   const endedOn = chosenDate ?? today;
+  const closeSheet = (): void => setIsOpen(false);
 
   async function reportEnd(): Promise<void> {
     if (!(await commit(endCountdowns(isBothSides ? sides : [countdown], endedOn)))) return;
     // A duration applies to both sides, so it would also end a side that the user left running.
     const observedDays = isBothSides ? getObservedDurationDays(countdown, endedOn) : null;
-    if (observedDays === null) onClose();
+    if (observedDays === null) closeSheet();
     else setOfferedDays(observedDays);
   }
 
   async function acceptDuration(days: number): Promise<void> {
     const { zoneId, category } = countdown;
-    if (await commit(updateDuration({ zoneIds: getAreaZoneIds(zoneId), category, days })))
-      onClose();
+    const zoneIds = getAreaZoneIds(zoneId);
+    if (await commit(updateDuration({ zoneIds, category, days }))) closeSheet();
   }
 
-  function resetSheet(): void {
-    setChosenDate(null);
-    setOfferedDays(null);
-    setIsBothSides(true);
-  }
-
-  const sheetProps = { isOpen, onClose, onClosed: resetSheet, isBusy: isPending, errorMessage };
+  const sheetProps = { isOpen, onClose: closeSheet, onClosed, isBusy: isPending, errorMessage };
   if (offeredDays !== null) {
     return (
       <ConfirmSheet
