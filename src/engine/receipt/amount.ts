@@ -37,6 +37,7 @@ function isPricedPer(rows: readonly Row[], unitType: UnitType): boolean {
 function findPrintedDose(rows: readonly Row[], unitType: UnitType): number | undefined {
   const listDoses = (row: Row): number[] =>
     row.counts.filter(({ kind }) => kind === unitType).map(({ value }) => value);
+  // As in "frown 20u, forehead 16u", which names an area for each dose.
   const isListedByArea = (row: Row): boolean =>
     findZoneAreas(row.tokens).length >= listDoses(row).length;
 
@@ -46,7 +47,7 @@ function findPrintedDose(rows: readonly Row[], unitType: UnitType): number | und
   // Of two doses on a row, the first is the size of the vial: "Botox 100U, 40 units".
   if (!isListedByArea(firstRow)) return listDoses(firstRow).at(-1);
 
-  const isBreakdown = firstRow.products.length + firstRow.prices.length === 0;
+  const isBreakdown = firstRow.products.length === 0 && firstRow.prices.length === 0;
   const areaRows = isBreakdown ? dosedRows.filter(isListedByArea) : [firstRow];
   return sumBy(areaRows.flatMap(listDoses), (dose) => dose);
 }

@@ -26,6 +26,7 @@ function isWithinOneEdit(first: string, second: string): boolean {
 }
 
 function correctTypo(token: Token): Token {
+  // A typo can drop one letter of the brand word.
   if (token.kind !== 'word' || token.key.length < MIN_CORRECTABLE_LENGTH - 1) return token;
   const isCorrection = (key: string): boolean =>
     key.length >= MIN_CORRECTABLE_LENGTH && isWithinOneEdit(key, token.key);

@@ -1,7 +1,13 @@
 import type { UnitType } from '@/types/product';
 
 import { parseAmount } from '../numberInput';
-import { coversIndex, getValueEndingAt, getValueStartingAt, type PhraseMatch } from './phrases';
+import {
+  coversIndex,
+  getValueEndingAt,
+  getValueStartingAt,
+  type PhraseMatch,
+  type TagOf,
+} from './phrases';
 import type { Price } from './prices';
 import type { TextRow } from './textRows';
 import { areAdjoining, type Token } from './tokens';
@@ -16,22 +22,24 @@ export interface Count {
   tokenIndex: number;
 }
 
-type Measure = ReturnType<typeof findMeasures>[number]['value'];
+type Measure = TagOf<typeof findMeasures>;
 type Measures = readonly PhraseMatch<Measure>[];
 
+const HALF_OR_QUARTER_FRACTION = /^([13])\/([24])$/;
 const VALUES_BY_NUMBER_WORD: Partial<Record<Measure, number>> = { half: 0.5, one: 1, two: 2 };
 
 export function isUnitType(measure: string | undefined): measure is UnitType {
   return measure === 'units' || measure === 'mL' || measure === 'syringe' || measure === 'vial';
 }
 
-function readValue(text: string): number | null {
-  const fraction = /^([13])\/([24])$/.exec(text);
+function parseCountValue(text: string): number | null {
+  const fraction = HALF_OR_QUARTER_FRACTION.exec(text);
   if (fraction) return Number(fraction[1]) / Number(fraction[2]);
   // No dose needs a thousands separator, so a comma is decimal in every locale.
   return parseAmount(text.replace(',', '.'), { locale: 'en-US' });
 }
 
+/** True for a number with a leading zero, or one that adjoins another token, as in "B12". */
 function isPartOfCode(tokens: readonly Token[], index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   return (
@@ -42,6 +50,7 @@ function isPartOfCode(tokens: readonly Token[], index: number): boolean {
 function getCountKind(row: TextRow, index: number, measures: Measures): Count['kind'] | null {
   const before = getValueEndingAt(measures, index);
   const after = getValueStartingAt(measures, index + 1);
+  // A unit before its number is a label, as in "Units: 20".
   const followsColon = /: ?$/.test(row.text.slice(0, row.tokens[index]?.start));
   if (isUnitType(before) && followsColon) return before;
   if (isUnitType(after)) return after;
@@ -71,7 +80,7 @@ export function findCounts(
     if (token.kind !== 'number' || coversIndex(names, tokenIndex)) return [];
     if (prices.some((price) => price.tokenIndex === tokenIndex)) return [];
     const kind = getCountKind(row, tokenIndex, measures);
-    const value = kind && readValue(token.text);
+    const value = kind && parseCountValue(token.text);
     return kind && value ? { kind, value, tokenIndex } : [];
   });
   return [...findSpelledCounts(measures), ...numericCounts];

@@ -33,7 +33,7 @@ export function findCurrencies(tokens: readonly Token[]): PhraseMatch<string>[] 
 }
 
 function listMarksBesidePrices({ tokens }: TextRow): string[] {
-  // A month and year after "Cad." is a Spanish expiry date.
+  // "Cad. 04/2028" is a Spanish expiry date, not Canadian dollars.
   const isAmount = (token?: Token): boolean => token?.kind === 'number' && !/[/:]/.test(token.text);
   return findCurrencies(tokens)
     .filter((mark) => isAmount(tokens[mark.startIndex - 1]) || isAmount(tokens[mark.endIndex]))
@@ -51,8 +51,6 @@ export function findCurrency(rows: readonly TextRow[], locale: string): string |
 
   const candidates = CURRENCIES_BY_SHARED_SIGN[mostFrequentMark];
   if (!candidates) return mostFrequentMark;
-  return (
-    [...marks, localeCurrency, ...candidates].find((code) => code && candidates.includes(code)) ??
-    null
-  );
+  const codesByPreference = [...marks, localeCurrency, ...candidates];
+  return codesByPreference.find((code) => code !== null && candidates.includes(code)) ?? null;
 }

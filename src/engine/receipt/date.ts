@@ -19,12 +19,14 @@ const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR'];
 /** Best first; null is a date without a label. Other labels rule a date out. */
 const LABELS_BY_PREFERENCE = ['treatment', 'sale', null, 'secondary'] as const;
 
-/** A date such as 25/12 or 12/25 settles the order for the whole receipt. */
+/** A date such as 25/12 or 12/25 determines the order for the whole receipt. */
 function isMonthFirst(rows: readonly Row[], { locale, currency }: DateOptions): boolean {
   const mentions = rows.flatMap((row) => row.dates).filter((mention) => mention.isOrderUnknown);
-  const isOnlyDay = (text: string): boolean => Number(text) > 12 && Number(text) <= 31;
-  const decisiveMention = mentions.find(({ day, month }) => isOnlyDay(day) !== isOnlyDay(month));
-  if (decisiveMention) return isOnlyDay(decisiveMention.month);
+  const canOnlyBeDay = (text: string): boolean => Number(text) > 12 && Number(text) <= 31;
+  const decisiveMention = mentions.find(
+    ({ day, month }) => canOnlyBeDay(day) !== canOnlyBeDay(month),
+  );
+  if (decisiveMention) return canOnlyBeDay(decisiveMention.month);
 
   const isForeignReceipt = currency !== getLocaleCurrency(locale) && currency !== 'USD';
   return MONTH_FIRST_REGIONS.includes(getRegion(locale) ?? '') && !isForeignReceipt;
@@ -35,7 +37,8 @@ function toDate(mention: DateMention, isMonthFirstReceipt: boolean): CalendarDat
     mention.isOrderUnknown &&
     (Number(mention.month) > 12 || (isMonthFirstReceipt && Number(mention.day) <= 12));
   const [month, day] = isSwapped ? [mention.day, mention.month] : [mention.month, mention.day];
-  const date = `${mention.year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const year = mention.year.length === 2 ? `20${mention.year}` : mention.year;
+  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return v.is(calendarDateSchema, date) ? date : null;
 }
 

@@ -28,7 +28,7 @@ function isExcluded(row: Row): boolean {
 }
 
 function canDescribeItem(row: Row): boolean {
-  return row.summaryEntries.length + row.columnTitles.length === 0 && !isExcluded(row);
+  return row.summaryEntries.length === 0 && row.columnTitles.length === 0 && !isExcluded(row);
 }
 
 /** True for a row such as "20 @ 12.00 240.00", which prices the name above it. */
@@ -47,7 +47,7 @@ function isMultiple(rowsAbove: readonly Row[], row: Row): boolean {
     .some(({ value }) => value > 1 && value * unitCents === row.prices.at(-1)?.cents);
 }
 
-/** True unless `row` starts another item, by naming another product or bringing its own price. */
+/** True unless `row` starts another item, by naming another product or having its own price. */
 function continuesBlock({ rows }: ItemBlock, row: Row, nextRow: Row | undefined): boolean {
   if (rows.length >= MAX_BLOCK_ROW_COUNT) return false;
   const isBlockCharged = rows.some(hasCharge);
@@ -88,8 +88,8 @@ function includeRowAbove(block: ItemBlock, rowAbove: Row | undefined): ItemBlock
 
 /** True for a "2 x 440,00" that multiplies into the price of the row below it. */
 function isQuantityOfNextRow(row: Row, nextRow: Row | undefined): boolean {
-  if (!nextRow || hasCharge(row) || row.products.length > 0 || hasOnlyAmounts(nextRow))
-    return false;
+  if (hasCharge(row) || row.products.length > 0) return false;
+  if (!nextRow || hasOnlyAmounts(nextRow)) return false;
   return /^\d+ ?x/i.test(row.text) && isMultiple([row], nextRow);
 }
 
@@ -103,7 +103,8 @@ export function findItemBlocks(rows: readonly Row[]): ItemBlock[] {
     if (!canDescribeItem(row) || isQuantityOfNextRow(row, nextRow)) continue;
 
     const endIndex = index + 1;
-    const openBlock = blocks.slice(-1).find((block) => block.endIndex === index);
+    const lastBlock = blocks.at(-1);
+    const openBlock = lastBlock?.endIndex === index ? lastBlock : undefined;
     const heading = openBlock && findSharedHeading(openBlock, row);
     if (heading) {
       blocks.push({ rows: [heading, row], columnTitles, endIndex });
@@ -117,7 +118,7 @@ export function findItemBlocks(rows: readonly Row[]): ItemBlock[] {
 
   return blocks.map((block, blockIndex) => {
     const indexAbove = block.endIndex - block.rows.length - 1;
-    const isRowAboveFree = indexAbove >= (blocks[blockIndex - 1]?.endIndex ?? 0);
-    return isRowAboveFree ? includeRowAbove(block, rows[indexAbove]) : block;
+    const isRowAboveUnassigned = indexAbove >= (blocks[blockIndex - 1]?.endIndex ?? 0);
+    return isRowAboveUnassigned ? includeRowAbove(block, rows[indexAbove]) : block;
   });
 }

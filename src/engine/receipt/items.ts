@@ -9,9 +9,10 @@ import { joinThousandsGroups, promoteBarePrices } from './priceRepair';
 import type { MoneyFormat } from './prices';
 import { findProducts, isBranded, resolveProduct } from './product';
 import { findQuantity } from './quantity';
-import { hasCharge, type Row } from './rows';
+import { hasCharge, hasItemCharge, type Row } from './rows';
 import { findZoneIds } from './zones';
 
+/** Far above any discount, and below the factor of 100 that a lost decimal separator causes. */
 const MAX_PRICE_TO_TOTAL_RATIO = 20;
 
 /** A wrapped name continues on the next row, after the first row's quantity and prices. */
@@ -42,7 +43,8 @@ function readItem(
   const lotNumber = rows.find((row) => row.lotNumber)?.lotNumber ?? null;
 
   // A heading, an appointment type or an advertisement names a product but records nothing.
-  const isCharged = isBranded(product) ? priceCents !== null : !!priceCents;
+  // A price of 0 counts only for a branded product.
+  const isCharged = priceCents !== null && (priceCents > 0 || isBranded(product));
   if (!isCharged && amount === null && lotNumber === null) return null;
   const zoneIds = findZoneIds(rows.map((row) => row.tokens));
   return { productId: product.id, amount, unitType, priceCents, lotNumber, zoneIds };
@@ -73,6 +75,7 @@ function mergeNotes(items: readonly ReceiptItem[]): ReceiptItem[] {
       const note = notes.find(isSameProduct);
       if (!note) return item;
       const lotNumber = item.lotNumber ?? note.lotNumber;
+      // With several charged lines of the product, the note's dose and zones could belong to any.
       const isOnlyPair = items.filter(isSameProduct).length === 2;
       if (!isOnlyPair) return { ...item, lotNumber };
       const { amount, unitType } = item.amount === null ? note : item;
@@ -84,15 +87,13 @@ function mergeNotes(items: readonly ReceiptItem[]): ReceiptItem[] {
 /** When a receipt names one treatment and prices nothing else, its first sum is that price. */
 function priceSoleItem(items: ReceiptItem[], rows: readonly Row[]): ReceiptItem[] {
   const [item, otherItem] = items;
-  const hasItemCharge = rows.some((row) => hasCharge(row) && row.summaryEntries.length === 0);
-  if (!item || otherItem || item.priceCents !== null || hasItemCharge) return items;
+  if (!item || otherItem || item.priceCents !== null || rows.some(hasItemCharge)) return items;
   const sum = rows
     .flatMap((row) => row.summaryEntries)
     .find(({ kind }) => kind === 'subtotal' || kind === 'total');
   return [{ ...item, priceCents: sum?.cents ?? null }];
 }
 
-/** A lost decimal separator makes a price 100 times too large. */
 function removeMisreadPrice(item: ReceiptItem, totalCents: number | null): ReceiptItem {
   const isMisread = !!totalCents && (item.priceCents ?? 0) > totalCents * MAX_PRICE_TO_TOTAL_RATIO;
   return isMisread ? { ...item, priceCents: null } : item;

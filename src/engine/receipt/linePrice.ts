@@ -1,6 +1,6 @@
 import type { ItemBlock } from './itemBlocks';
 import { listValues } from './phrases';
-import { hasCharge, type Row } from './rows';
+import { hasCharge, hasItemCharge, type Row } from './rows';
 import { findPriceNotes } from './vocabulary/items';
 
 /** Tills round a percentage discount, at most to a whole currency unit. */
@@ -31,8 +31,9 @@ function computeCents(
   const rate = rows.flatMap((row) => row.prices).find((price) => price.isRate);
   if (!rate || !pricedCount) return null;
 
-  // "20 units @ $240" gives the line total, since no sum on the receipt could contain 20 times that.
   const cents = Math.round(rate.cents * pricedCount);
+  // In "20 units @ $240" the price is the line total if 20 times that would be more than twice
+  // every sum on the receipt.
   const sums = receiptRows.flatMap((row) => row.summaryEntries);
   const isLineTotal =
     !rate.isPerUnit && sums.length > 0 && sums.every((sum) => sum.cents * 2 < cents);
@@ -52,11 +53,9 @@ function findDiscountCents(block: ItemBlock, lineCents: number, rows: readonly R
   // Beside a regular price, the line total already reflects the discount.
   if (listPriceNotes([...block.rows, row]).includes('regularPrice')) return 0;
 
-  const isItemCharge = (other: Row): boolean =>
-    hasCharge(other) && other.summaryEntries.length === 0;
   const nextChargedRow = rows.slice(block.endIndex + 1).find(hasCharge);
-  const isBetweenItems = nextChargedRow !== undefined && isItemCharge(nextChargedRow);
-  const isOnlyItem = !rows.slice(0, block.endIndex - block.rows.length).some(isItemCharge);
+  const isBetweenItems = nextChargedRow !== undefined && hasItemCharge(nextChargedRow);
+  const isOnlyItem = !rows.slice(0, block.endIndex - block.rows.length).some(hasItemCharge);
   const isTiedToLine =
     row.products.length > 0 ||
     listPriceNotes([row]).includes('lineDiscount') ||

@@ -67,10 +67,11 @@ describe('parseReceipt', () => {
 });
 
 describe('parseReceipt on generated text', () => {
-  const RECEIPT_WORDS =
-    `Botox|Juvederm Ultra|Sculptra|filler|units|ml|syringe|half|x|@|per unit|$|€|¥|-|(|)|%|Total|Subtotal|Tip|Discount|Deposit|Cash|Change|Balance due|Date|Lot|Dr|Clinic|Provider:|forehead|Nov|Item Qty Price`.split(
-      '|',
-    );
+  const RECEIPT_WORDS = [
+    'Botox|Juvederm Ultra|Sculptra|filler|units|ml|syringe|half|x|@|per unit|$|€|¥|-|(|)|%',
+    'Total|Subtotal|Tip|Discount|Deposit|Cash|Change|Balance due|Date|Lot|Dr|Clinic|Provider:',
+    'forehead|Nov|Item Qty Price',
+  ].flatMap((words) => words.split('|'));
   const word = fc.oneof(
     fc.constantFrom(...RECEIPT_WORDS),
     fc.constantFrom(...RECEIPT_WORDS),

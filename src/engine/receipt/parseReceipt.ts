@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/types/primitives';
 import type { ParsedReceipt } from '@/types/receipt';
 
 import { sumBy } from '../collections';
+import { FALLBACK_CURRENCY } from '../document';
 import { findCurrency } from './currency';
 import { findDate } from './date';
 import { isReceiptUsable } from './isReceiptUsable';
@@ -40,7 +41,7 @@ function isOffer(rows: readonly TextRow[]): boolean {
 
 /**
  * Reads a visit from printed rows. Input that is over the limits or unusable gives a result with
- * every field empty. Prices have 2 minor digits when `currency` is null.
+ * every field empty. Prices have the minor digits of `FALLBACK_CURRENCY` when `currency` is null.
  */
 export function parseReceipt(
   lines: string[],
@@ -51,7 +52,7 @@ export function parseReceipt(
   if (isOffer(textRows)) return createEmptyReceipt();
 
   const currency = findCurrency(textRows, locale);
-  const format = { currency: currency ?? 'USD', locale };
+  const format = { currency: currency ?? FALLBACK_CURRENCY, locale };
   const rows = readRows(textRows, format);
   const totalCents = findTotal(rows);
   const items = findItems(rows, totalCents, format);

@@ -10,6 +10,9 @@ export interface PhraseMatch<Value> {
 /** Returns the longest phrase at each position, left to right and without overlaps. */
 type PhraseFinder<Value> = (tokens: readonly Token[]) => PhraseMatch<Value>[];
 
+/** The union of the tags that a finder returns. */
+export type TagOf<Finder> = Finder extends PhraseFinder<infer Tag> ? Tag : never;
+
 /** Comma-separated phrases by the tag that they carry. A phrase has one tag in a vocabulary. */
 type Vocabulary<Tag extends string> = Readonly<Record<Tag, string>>;
 

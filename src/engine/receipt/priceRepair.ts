@@ -1,9 +1,11 @@
 import { coversIndex } from './phrases';
 import { readCents, type MoneyFormat, type Price } from './prices';
-import { hasCharge, type ColumnTitle, type Row } from './rows';
+import { hasItemCharge, type ColumnTitle, type Row } from './rows';
 
 /** A line can exceed the total by the discounts on the whole receipt. */
 const MAX_LINE_TO_TOTAL_RATIO = 1.25;
+/** A single bare digit is a quantity. */
+const MIN_BARE_PRICE_LENGTH = 2;
 
 function removeCounts(row: Row, tokenIndexes: readonly number[]): Row['counts'] {
   return row.counts.filter(({ tokenIndex }) => !tokenIndexes.includes(tokenIndex));
@@ -49,8 +51,8 @@ function promoteBarePrice(row: Row, totalCents: number, format: MoneyFormat): Ro
   const isBare = row.counts.some(
     (count) => count.kind === 'bare' && count.tokenIndex === tokenIndex,
   );
-  const cents =
-    isBare && row.products.length > 0 && text.length >= 2 ? readCents(text, format) : null;
+  if (!isBare || row.products.length === 0 || text.length < MIN_BARE_PRICE_LENGTH) return row;
+  const cents = readCents(text, format);
   if (cents === null || cents > totalCents * MAX_LINE_TO_TOTAL_RATIO) return row;
 
   const price: Price = {
@@ -71,7 +73,6 @@ export function promoteBarePrices(
   totalCents: number | null,
   format: MoneyFormat,
 ): readonly Row[] {
-  const hasFormalPrices = rows.some((row) => row.summaryEntries.length === 0 && hasCharge(row));
-  if (hasFormalPrices || totalCents === null) return rows;
+  if (rows.some(hasItemCharge) || totalCents === null) return rows;
   return rows.map((row) => promoteBarePrice(row, totalCents, format));
 }

@@ -30,14 +30,19 @@ export interface Price {
 const MEASURES_BEFORE_RATES = ['at', 'times', 'listPrice'];
 const MEASURES_AFTER_NON_PRICES = ['units', 'mL', 'syringe', 'vial', 'pieces', 'otherMeasure'];
 
+/** As in "1,250" and "1.250". */
+const GROUPED_INTEGER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** The first point of "1.250.00", where OCR confused the two separators. */
+const MISREAD_GROUP_SEPARATOR = /[.,](?=\d{3}[.,]\d\d$)/;
+/** As in "1 150" and "1 150,00". */
+const SPACE_GROUPED_NUMBER = /^\d{1,3} \d{3}(,\d\d)?$/;
+const TWO_DECIMALS = /[.,]\d\d$/;
+
 export function readCents(text: string, format: MoneyFormat): number | null {
   const minorDigitCount = getMinorDigitCount(format.currency);
   // A receipt may not follow the device's locale, and 3 final digits cannot be a 2-digit fraction.
-  const isGroupedInteger = minorDigitCount < 3 && /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
-  // OCR confuses the two separators, as in "1.250.00".
-  const unambiguousText = isGroupedInteger
-    ? text.replace(/[.,]/, '')
-    : text.replace(/[.,](?=\d{3}[.,]\d\d$)/, '');
+  const isGroupedInteger = minorDigitCount < 3 && GROUPED_INTEGER.test(text);
+  const unambiguousText = text.replace(isGroupedInteger ? /[.,]/ : MISREAD_GROUP_SEPARATOR, '');
   const cents = parseMoney(unambiguousText, format);
   return cents !== null && cents <= MAX_PRICE_MAJOR_UNITS * 10 ** minorDigitCount ? cents : null;
 }
@@ -67,7 +72,7 @@ function readGroupedCents(row: TextRow, tokenIndex: number, format: MoneyFormat)
   const [group, token] = [row.tokens[tokenIndex - 1], row.tokens[tokenIndex]];
   if (group?.kind !== 'number' || !token) return null;
   const text = row.text.slice(group.start, token.end);
-  return /^\d{1,3} \d{3}(,\d\d)?$/.test(text) ? readCents(text, format) : null;
+  return SPACE_GROUPED_NUMBER.test(text) ? readCents(text, format) : null;
 }
 
 /** "Botox - $240" has a dash; "-$40", "$-40", "40.00-" and "($40)" are negative. */
@@ -78,7 +83,7 @@ function isNegativeAmount(textBefore: string, amountText: string, textAfter: str
   return hasLeadingMinus || hasTrailingMinus || isParenthesized;
 }
 
-/** The numbers of `row` that have a currency mark or 2 decimals, left to right. */
+/** The numbers of `row` that have a currency mark, 2 decimals or a ",-" suffix, left to right. */
 export function findPrices(row: TextRow, format: MoneyFormat): Price[] {
   const { text, tokens } = row;
   const markedNumbers = findMarkedNumbers(tokens);
@@ -93,9 +98,9 @@ export function findPrices(row: TextRow, format: MoneyFormat): Price[] {
     };
     const measureBefore = getValueEndingAt(measures, startIndex) ?? '';
     const measureAfter = getValueStartingAt(measures, endIndex) ?? '';
-    const hasPriceForm = /[.,]\d\d$/.test(token.text) || text.startsWith(',-', token.end);
-    if (!markedSpan && (!hasPriceForm || MEASURES_AFTER_NON_PRICES.includes(measureAfter)))
-      return [];
+    const hasPriceForm = TWO_DECIMALS.test(token.text) || text.startsWith(',-', token.end);
+    const isUnmarkedPrice = hasPriceForm && !MEASURES_AFTER_NON_PRICES.includes(measureAfter);
+    if (!markedSpan && !isUnmarkedPrice) return [];
 
     const cents = readCents(token.text, format);
     if (cents === null) return [];

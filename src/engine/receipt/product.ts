@@ -33,6 +33,7 @@ function isCount(tokens: readonly Token[], index: number, prices: readonly Price
   const [measure] = findMeasures(tokens.slice(index + 1, index + 2));
   if (measure?.value === 'mL' || measure?.value === 'syringe') return true;
   const [unitPrice, linePrice] = [prices[0], prices.at(-1)];
+  // One token, the currency mark, may lie between the count and the unit price.
   const isBeforePrices = unitPrice !== linePrice && (unitPrice?.tokenIndex ?? 0) <= index + 2;
   return (
     isBeforePrices && Number(tokens[index]?.text) * (unitPrice?.cents ?? 0) === linePrice?.cents

@@ -16,10 +16,16 @@ const MAX_HEADER_ROW_COUNT = 8;
 /** Further down the header, a business word more often belongs to an address or a service. */
 const MAX_BUSINESS_NAME_COUNT = 3;
 
+/** As in "larkspur.com" and "hello@larkspur.com". */
 const WEB_ADDRESS = /^\S*[@.][a-z]{2}/;
+/** As in "12 Elm Street, Austin". */
 const STREET_ADDRESS = /^\d+,? \D+,/;
+/** As in "Cashier: Dana". */
 const LABELLED_FIELD = /^[^:]{1,20}:/;
+/** Captures a name that starts with two capitalized words, as in "Appointment with Dana Reyes". */
 const NAME_AFTER_WITH = /\b(?:with|avec|mit|con) ([A-ZÀ-Ü]\S+ [A-ZÀ-Ü].*)/;
+/** As in "Paid with Apple Pay". */
+const PAYMENT_START = /^pa(id|y)/i;
 
 function isCustomerHeading(row: Row | undefined): boolean {
   return !!row && isGenericName(row.text) && listProviderTerms(row.text).at(-1) === 'customer';
@@ -62,7 +68,7 @@ function listLabelledNames(rows: readonly Row[], label: ProviderTerm): string[] 
     const match = findProviderTerms(row.tokens).find(({ value }) => value === label);
     if (!match || row.columnTitles.length > 0) return [];
     const textAfter = row.text.slice(row.tokens[match.endIndex - 1]?.end);
-    // In the middle of a row, only a colon tells a role from a word in a sentence.
+    // In the middle of a row, only a colon distinguishes a role from a word in a sentence.
     const isInSentence = match.startIndex > 1 && !/^ ?:/.test(textAfter);
     if (label === 'practitionerLabel' && isInSentence) return [];
 
@@ -76,12 +82,12 @@ function readPractitionerName(row: Row): string | null {
   const terms = findProviderTerms(row.tokens);
   if (listValues(terms).includes('customer')) return null;
 
-  // After a house number, "Dr" is a drive.
+  // After a house number, "Dr" abbreviates "Drive".
   const title = /^\d+ /.test(row.text) ? undefined : terms.find(({ value }) => value === 'title');
   if (title) return readName(row.text.slice(row.tokens[title.startIndex]?.start));
 
   const nameAfterWith = NAME_AFTER_WITH.exec(row.text)?.[1];
-  const isPayment = row.prices.length > 0 || /^pa(id|y)/i.test(row.text);
+  const isPayment = row.prices.length > 0 || PAYMENT_START.test(row.text);
   if (nameAfterWith && !isPayment && row.products.length === 0) return readName(nameAfterWith);
 
   const hasCredential = listValues(terms).includes('credential') && !/\d/.test(row.text);

@@ -11,6 +11,8 @@ export type Quantity = Pick<Count, 'kind' | 'value'>;
 const MAX_BARE_QUANTITY = 500;
 /** A table has few price columns, and the limit keeps the pairwise search small. */
 const MAX_PRICE_COUNT = 6;
+/** As in "1. Botox" and "2) Voluma". */
+const LIST_NUMBER = /^\d+[.)] /;
 
 /** True when `value` times one of `prices` gives another. */
 function isMultiplier(value: number, prices: readonly Price[]): boolean {
@@ -31,7 +33,8 @@ function findPriceLikeQuantity(
 ): Quantity | null {
   const prices = rows.find((row) => row.prices.length >= 2)?.prices.slice(0, MAX_PRICE_COUNT) ?? [];
   const columnIndex = columnTitles.indexOf('quantity');
-  const price = prices[columnIndex > columnTitles.indexOf('price') && prices.length > 2 ? 1 : 0];
+  const followsUnitPrice = columnIndex > columnTitles.indexOf('price') && prices.length > 2;
+  const price = prices[followsUnitPrice ? 1 : 0];
   if (!price || price.hasCurrencyMark) return null;
 
   const value = price.cents / 10 ** getMinorDigitCount(currency);
@@ -50,9 +53,11 @@ function findBareQuantity(row: Row, { columnTitles }: ItemBlock): Count | undefi
   const countAfterName = counts.findLast(
     ({ tokenIndex }) => tokenIndex > 0 && tokenIndex >= nameEndIndex && tokenIndex < priceIndex,
   );
-  const isNumbered = columnTitles[0] === 'position' || /^\d+[.)] /.test(row.text);
-  const canLead = !isNumbered && row.products.length + row.prices.length > 0;
-  return countAfterName ?? counts.find(({ tokenIndex }) => canLead && tokenIndex === 0);
+  const isNumbered = columnTitles[0] === 'position' || LIST_NUMBER.test(row.text);
+  const canStartWithQuantity = !isNumbered && (row.products.length > 0 || row.prices.length > 0);
+  return (
+    countAfterName ?? counts.find(({ tokenIndex }) => canStartWithQuantity && tokenIndex === 0)
+  );
 }
 
 /** A unit price and a line total imply the quantity, which OCR drops when it is a lone digit. */
@@ -65,6 +70,7 @@ function deriveQuantity(prices: readonly Price[], { columnTitles }: ItemBlock): 
   return Number.isInteger(value) && value > 0 ? { kind: 'quantity', value } : null;
 }
 
+/** Tries the most reliable evidence first: a count that multiplies one price into another. */
 export function findQuantity(block: ItemBlock, currency: string): Quantity | null {
   const counts = block.rows.flatMap((row) => row.counts);
   const prices = block.rows.flatMap((row) => row.prices).slice(0, MAX_PRICE_COUNT);

@@ -2,14 +2,14 @@ import type { Product } from '@/types/product';
 
 import { findCounts, type Count } from './counts';
 import { findCurrencies } from './currency';
-import { coversIndex, listValues, type PhraseMatch } from './phrases';
+import { coversIndex, listValues, type PhraseMatch, type TagOf } from './phrases';
 import { findPrices, type MoneyFormat, type Price } from './prices';
 import { findRowProducts } from './product';
 import { classifyLabel, findSummaryEntries, type SummaryEntry } from './summary';
 import type { TextRow } from './textRows';
 import { findColumnTitles, findItemExclusions } from './vocabulary/items';
 
-export type ColumnTitle = ReturnType<typeof findColumnTitles>[number]['value'];
+export type ColumnTitle = TagOf<typeof findColumnTitles>;
 
 /** A printed row with everything that more than one field needs from it. */
 export interface Row extends TextRow {
@@ -23,14 +23,21 @@ export interface Row extends TextRow {
   summaryEntries: SummaryEntry[];
 }
 
+/** True when `row` has a price that is an amount charged and not a rate. */
 export function hasCharge(row: Row): boolean {
   return row.prices.some((price) => !price.isRate);
+}
+
+/** True for a charge that is not a total, tax, discount or payment. */
+export function hasItemCharge(row: Row): boolean {
+  return row.summaryEntries.length === 0 && hasCharge(row);
 }
 
 export function hasMarkedCount(row: Row): boolean {
   return row.counts.some(({ kind }) => kind !== 'bare');
 }
 
+/** True when the row has no word other than a currency mark. */
 export function hasOnlyAmounts({ tokens }: TextRow): boolean {
   const marks = findCurrencies(tokens);
   return tokens.every((token, index) => token.kind !== 'word' || coversIndex(marks, index));
@@ -61,8 +68,9 @@ function readRow(textRow: TextRow, format: MoneyFormat): Row {
 
 /** "Botox promo $199" is an item above the subtotal and a discount below it. */
 function isItem(row: Row, previousRow: Row | undefined, isBelowSubtotal: boolean): boolean {
-  if (row.products.length > 0)
+  if (row.products.length > 0) {
     return !row.hasExclusion && (!isBelowSubtotal || hasMarkedCount(row));
+  }
   // "20 units, 10% off $216" prices the product above it.
   const followsUnpricedProduct = !!previousRow?.products.length && !hasCharge(previousRow);
   return followsUnpricedProduct && hasMarkedCount(row);
@@ -73,7 +81,7 @@ function readEntryWithLabelAbove(row: Row, labelRow: Row | undefined): SummaryEn
   const [price] = row.prices;
   if (!price || !labelRow || !hasOnlyAmounts(row)) return [];
   const { prices, products, columnTitles, tokens } = labelRow;
-  const isLabel = prices.length + products.length + columnTitles.length === 0;
+  const isLabel = prices.length === 0 && products.length === 0 && columnTitles.length === 0;
   const kind = isLabel ? classifyLabel(tokens) : null;
   return kind ? [{ kind, cents: price.groupedCents ?? price.cents }] : [];
 }

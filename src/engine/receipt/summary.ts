@@ -1,4 +1,4 @@
-import { listValues } from './phrases';
+import { listValues, type TagOf } from './phrases';
 import { readCents, type MoneyFormat, type Price } from './prices';
 import type { TextRow } from './textRows';
 import type { Token } from './tokens';
@@ -15,6 +15,8 @@ export type SummaryKind =
   | 'change'
   | 'rounding'
   | 'informational';
+
+type SummaryTerm = TagOf<typeof findSummaryTerms>;
 
 /** A labelled amount that is not an item, such as "Sales tax $3.30". */
 export interface SummaryEntry {
@@ -35,28 +37,34 @@ const KINDS_BY_PRECEDENCE = [
   'total',
 ] as const;
 
+/** A longer token between two prices is an unknown label, not a currency mark or tax code. */
+const MAX_COLUMN_MARK_LENGTH = 3;
+
+/** "Total GST" is a tax, but "Total incl. GST" is a total and "Total excl. GST" a subtotal. */
+function applyQualifier(kind: SummaryKind, terms: readonly SummaryTerm[]): SummaryKind {
+  const firstTerm = terms.find((term) => term !== 'including' && term !== 'excluding');
+  const isSum =
+    firstTerm === 'total' ||
+    firstTerm === 'due' ||
+    (firstTerm === 'amount' && !terms.includes('payment'));
+  if (!isSum) return kind;
+  if (terms.includes('excluding')) return kind === 'tip' ? 'total' : 'subtotal';
+  if (!terms.includes('including')) return kind;
+  return firstTerm === 'due' ? 'due' : 'total';
+}
+
 export function classifyLabel(tokens: readonly Token[]): SummaryKind | null {
   const terms = listValues(findSummaryTerms(tokens));
   const kind = KINDS_BY_PRECEDENCE.find((candidate) => terms.includes(candidate));
   if (!kind) return null;
-  if (terms.includes('informational') && kind !== 'discount') {
-    // In "Qty: 2 Total" the number ends one field, and the label of the amount starts after it.
-    const numberIndex = tokens.findLastIndex(
-      (token, index) => token.kind === 'number' && tokens[index + 1]?.text !== '%',
-    );
-    return (numberIndex !== -1 && classifyLabel(tokens.slice(numberIndex + 1))) || 'informational';
-  }
+  if (kind === 'discount' || !terms.includes('informational')) return applyQualifier(kind, terms);
 
-  // A qualifier turns "Total GST" into "Total incl. GST" or "Total excl. GST".
-  const firstKind = terms.find((term) => term !== 'including' && term !== 'excluding');
-  const isSum =
-    firstKind === 'total' ||
-    firstKind === 'due' ||
-    (firstKind === 'amount' && !terms.includes('payment'));
-  if (!isSum) return kind;
-  if (terms.includes('excluding')) return kind === 'tip' ? 'total' : 'subtotal';
-  if (!terms.includes('including')) return kind;
-  return firstKind === 'due' ? 'due' : 'total';
+  // In "Qty: 2 Total" the number ends one field, and the label of the amount starts after it.
+  const numberIndex = tokens.findLastIndex(
+    (token, index) => token.kind === 'number' && tokens[index + 1]?.text !== '%',
+  );
+  if (numberIndex === -1) return 'informational';
+  return classifyLabel(tokens.slice(numberIndex + 1)) ?? 'informational';
 }
 
 /** A total may be a bare integer, as in "Total 408". */
@@ -83,15 +91,17 @@ export function findSummaryEntries(
     const kind = classifyLabel(labelTokens);
     const cents = price.groupedCents ?? price.cents;
     const previousEntry = entries.at(-1);
-    if (kind) entries.push({ kind, cents });
-    else if (previousEntry && !labelTokens.some((token) => token.text.length > 3)) {
+    const isNextColumn = labelTokens.every(({ text }) => text.length <= MAX_COLUMN_MARK_LENGTH);
+    if (kind) {
+      entries.push({ kind, cents });
+    } else if (previousEntry && isNextColumn) {
       previousEntry.cents = Math.max(previousEntry.cents, cents);
     }
     labelStartIndex = price.tokenIndex + 1;
   }
   if (entries.length > 0) return entries;
 
-  // The label can also follow its amount, as in "$500.00 paid".
+  // The label can also follow an amount that starts the row, as in "$500.00 paid".
   const [price] = prices;
   const kind = price && price.tokenIndex <= 1 ? classifyLabel(row.tokens) : null;
   return price && kind ? [{ kind, cents: price.cents }] : [];

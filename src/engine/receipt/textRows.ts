@@ -1,7 +1,8 @@
 import { cleanName } from '../names';
 import { findDateMentions, type DateMention } from './dateMentions';
+import { repairDigits } from './digitRepair';
 import { findLotMention } from './lot';
-import { repairDigits, tokenize, type Token } from './tokens';
+import { tokenize, type Token } from './tokens';
 
 export interface TextRow {
   text: string;
@@ -14,18 +15,31 @@ export interface TextRow {
 /** Longer than any printed row. It bounds the work per row, which keeps parse time linear. */
 const MAX_ROW_LENGTH = 240;
 
+/** As in "T O T A L". */
 const LETTER_SPACED_WORD = /\b[A-Z](?: [A-Z]\b){3,30}/g;
+/** The dots or underscores that lead from a label to its amount. */
+const LEADER_LINE = /\.{3,}|_+/g;
+
+/** As in "1, 250.00". */
+const SPACED_THOUSANDS_COMMA = /(?<![\d.,])(\d{1,3}) ?, (?=\d{3}[. ]{1,2}\d\d(?!\d))/g;
+/** As in "240, 00 €", or in "240 .00" at the end of a row. */
+const SPACED_FINAL_SEPARATOR = /(\d) ?([.,]) ?(?=\d\d(?: ?[€$](?!\d)|$))/g;
+/** As in "$240. 00", anywhere in a row. */
+const SPACED_POINT_AFTER_SIGN = /([$£][\d,]{1,9}) ?\. ?(?=\d\d(?!\d))/g;
+/** As in "$240 00" at the end of a row. */
+const MISSING_FINAL_POINT = /([$£][\d,]{1,9}) (?=\d\d$)/;
 
 /** OCR adds a space beside a narrow separator, or reads the separator as a space. */
 function repairPriceSpacing(text: string): string {
   return text
-    .replace(/(?<![\d.,])(\d{1,3}) ?, (?=\d{3}[. ]{1,2}\d\d(?!\d))/g, '$1,')
-    .replace(/(\d) ?([.,]) ?(?=\d\d(?: ?[€$](?!\d)|$))/g, '$1$2')
-    .replace(/([$£][\d,]{1,9}) ?\. ?(?=\d\d(?!\d))/g, '$1.')
-    .replace(/([$£][\d,]{1,9}) (?=\d\d$)/, '$1.');
+    .replace(SPACED_THOUSANDS_COMMA, '$1,')
+    .replace(SPACED_FINAL_SEPARATOR, '$1$2')
+    .replace(SPACED_POINT_AFTER_SIGN, '$1.')
+    .replace(MISSING_FINAL_POINT, '$1.');
 }
 
 function cleanLine(line: string): string {
+  // The first two steps precede NFKC, which would turn "™" into "TM" and "1½" into "11⁄2".
   const text = line
     .replace(/[®™©]/g, ' ')
     .replace(/(\d)½/g, '$1.5')
@@ -33,7 +47,7 @@ function cleanLine(line: string): string {
     .replace(/⁄/g, '/')
     .replace(/[‘’`]/g, "'")
     .replace(/[–—−]/g, '-')
-    .replace(/\.{3,}|_+/g, ' ')
+    .replace(LEADER_LINE, ' ')
     .replace(LETTER_SPACED_WORD, (word) => word.replace(/ /g, ''));
   return repairPriceSpacing(cleanName(text).slice(0, MAX_ROW_LENGTH));
 }
@@ -50,7 +64,7 @@ function readTextRow(text: string): TextRow {
   return { text, tokens, dates, lotNumber: lot?.lotNumber ?? null };
 }
 
-/** Drops lines without content, such as rules made of dashes or asterisks. */
+/** Drops lines without content, such as dividers made of dashes or asterisks. */
 export function readTextRows(lines: readonly string[]): TextRow[] {
   return lines
     .map(cleanLine)

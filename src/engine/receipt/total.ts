@@ -9,7 +9,7 @@ type Entries = readonly SummaryEntry[];
 /** Cash rounding moves a total by less than this. */
 const MAX_ROUNDING_CENTS = 10;
 
-function sumKind(entries: Entries, kind: SummaryKind): number {
+function sumCentsOfKind(entries: Entries, kind: SummaryKind): number {
   return sumBy(entries, (entry) => (entry.kind === kind ? entry.cents : 0));
 }
 
@@ -37,15 +37,16 @@ function findTotalIndex(entries: Entries): number {
     const isPayment = entry.kind === 'payment' || entry.kind === 'change';
     if (isPayment && totalCents > 0 && index > lastSubtotalIndex) break;
 
+    // A "Rounding" row prints either the adjustment or the rounded total.
     const isRoundedTotal =
       entry.kind === 'rounding' &&
       entry.cents > MAX_ROUNDING_CENTS &&
       Math.abs(entry.cents - totalCents) < MAX_ROUNDING_CENTS;
-    const isEmptyRepeat = entry.cents === 0 && totalCents > 0;
+    const isZeroAfterTotal = entry.cents === 0 && totalCents > 0;
     // Directly below a total, a smaller amount due reflects a payment that was not recognized.
     const isRemainder =
       entry.kind === 'due' && index === totalIndex + 1 && entry.cents < totalCents;
-    if ((isTotal(entry) && !isEmptyRepeat && !isRemainder) || isRoundedTotal) totalIndex = index;
+    if ((isTotal(entry) && !isZeroAfterTotal && !isRemainder) || isRoundedTotal) totalIndex = index;
   }
   return totalIndex;
 }
@@ -56,19 +57,21 @@ function computeFromSubtotal(entries: Entries): number[] {
   const subtotal = entries[subtotalIndex];
   if (!subtotal) return [];
   const adjustments = entries.slice(subtotalIndex);
-  const discountedCents = subtotal.cents - sumKind(adjustments, 'discount');
-  return [discountedCents + sumKind(adjustments, 'tax'), discountedCents];
+  const discountedCents = subtotal.cents - sumCentsOfKind(adjustments, 'discount');
+  return [discountedCents + sumCentsOfKind(adjustments, 'tax'), discountedCents];
 }
 
-/** Takes a tip out of the printed total, and puts back a deposit that was deducted from it. */
+/** Subtracts a tip from the printed total, and adds a deposit that was deducted from it. */
 function adjustTotal(total: SummaryEntry, precedingEntries: Entries): number {
   const computedTotals = computeFromSubtotal(precedingEntries);
   if (computedTotals.includes(total.cents)) return total.cents;
 
   const tipCents = precedingEntries.findLast((entry) => entry.kind === 'tip')?.cents ?? 0;
-  const withoutTip = total.cents - tipCents;
-  const withPayments = withoutTip + sumKind(precedingEntries, 'payment');
-  return total.kind === 'due' || computedTotals.includes(withPayments) ? withPayments : withoutTip;
+  const centsWithoutTip = total.cents - tipCents;
+  const centsWithPayments = centsWithoutTip + sumCentsOfKind(precedingEntries, 'payment');
+  return total.kind === 'due' || computedTotals.includes(centsWithPayments)
+    ? centsWithPayments
+    : centsWithoutTip;
 }
 
 /** Without a printed total, the subtotal or else the payment gives it. */
@@ -83,7 +86,7 @@ function inferTotal(entries: Entries): number | null {
   const otherCents = sumBy(payments, (cents) => cents) - largestCents;
   const isRepeated = otherCents === largestCents;
   const paidCents = isRepeated ? largestCents : largestCents + otherCents;
-  return paidCents - sumKind(entries, 'change') - sumKind(entries, 'tip');
+  return paidCents - sumCentsOfKind(entries, 'change') - sumCentsOfKind(entries, 'tip');
 }
 
 /** A price without a known label is the total if it is the sum of the others, or the only one. */

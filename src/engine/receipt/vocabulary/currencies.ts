@@ -41,4 +41,4 @@ export const CURRENCIES_BY_SHARED_SIGN: Readonly<Record<string, readonly string[
 };
 
 export const EURO_REGIONS =
-  'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM';
+  'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM'.split(' ');

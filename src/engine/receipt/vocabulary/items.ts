@@ -2,8 +2,8 @@ import { createTagFinder } from '../phrases';
 
 /** Words that give the number beside them its meaning. */
 export const findMeasures = createTagFinder({
-  units: `u, un, unit, units, unt, unts, iu, ui, su, speywood units, e, ie, i.e, einheit,
-    einheiten, einh, unité, unités, unidad, unidades, ud, uds`,
+  units: `u, un, unit, units, unt, unts, iu, ui, su, speywood units, e, ie, i.e, einheit, einheiten,
+    einh, unité, unités, unidad, unidades, ud, uds`,
   mL: 'ml, mls, cc, ccs, milliliter, milliliters, millilitre, millilitres',
   syringe: `syringe, syringes, syr, syrs, spritze, spritzen, fertigspritze, fertigspritzen,
     seringue, seringues, jeringa, jeringas, jeringuilla, jeringuillas`,
@@ -38,11 +38,11 @@ export const findItemExclusions = createTagFinder({
   otherService: `consult, consultation, beratung, consulta, hydrafacial, dermaplane, dermaplaning,
     peel, peeling, laser, microneedling, dissolve, dissolving, dissolver, dissolution, reversal,
     removal, hylenex, hyalase, hyaluronidase, hylase, membership, cancellation, no show,
-    booking fee, ride, fare, parking,
-    numbing, gift card, gift certificate, deposit, anzahlung, acompte, señal`,
+    booking fee, ride, fare, parking, numbing, gift card, gift certificate, deposit, anzahlung,
+    acompte, señal`,
   notice: `next, upcoming, future, book, rebook, ask about, save, earn, earned, refer, remaining,
-    balance, avoid, aftercare, results, recommended, expires on, trademark, refund,
-    refunded, nächster, nächste, prochain, próxima`,
+    balance, avoid, aftercare, results, recommended, expires on, trademark, refund, refunded,
+    nächster, nächste, prochain, próxima`,
 });
 
 export const findPriceNotes = createTagFinder({
@@ -66,15 +66,16 @@ export const findColumnTitles = createTagFinder({
 
 /** Titles of documents that list treatments which have not taken place. */
 export const findOfferTitles = createTagFinder({
-  offer: `treatment menu, specials, special offers, service menu, menu of services, price list, pricing, quote, quotation,
-    estimate, preisliste, kostenvoranschlag, devis, nos tarifs, presupuesto, lista de precios`,
+  offer: `treatment menu, specials, special offers, service menu, menu of services, price list,
+    pricing, quote, quotation, estimate, preisliste, kostenvoranschlag, devis, nos tarifs,
+    presupuesto, lista de precios`,
 });
 
 /** Catalogue aliases are English; these add other languages and generic treatment names. */
 export const EXTRA_PRODUCT_NAMES = {
   unknownNeurotoxin: `wrinkle reduction, wrinkle relaxing, wrinkle relaxers, muscle relaxant,
-    botulinum, botulinumtoxin, toxine botulique, toxina botulínica, neuromodulateur,
-    neuromodulador, neuromoduladores`,
+    botulinum, botulinumtoxin, toxine botulique, toxina botulínica, neuromodulateur, neuromodulador,
+    neuromoduladores`,
   unknownFiller: `fillers, hyaluron, hyaluronsäure, acide hyaluronique, ácido hialurónico,
     agent de comblement, relleno`,
   restylaneLyft: 'lyft',
