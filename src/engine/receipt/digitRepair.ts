@@ -7,8 +7,14 @@ const DIGITS_BY_LETTER: Readonly<Record<string, string>> = {
   B: '8',
 };
 
+/** The I of "50IU" and of the German "50I.E." starts the unit and is not a misread 1. */
+const NOT_INTERNATIONAL_UNIT = String.raw`(?!I\.?[UE]\b)`;
+const NUMBER_CHARACTER = String.raw`${NOT_INTERNATIONAL_UNIT}[\dOoIlSB.,/]`;
 /** A run of digits, separators and digit-like letters that neither follows nor starts a word. */
-const NUMBER_LIKE = /(?<![A-Za-zÀ-ž\d])[\dOoIl][\dOoIlSB.,/]*(?![A-Za-zÀ-ž]{3})/g;
+const NUMBER_LIKE = new RegExp(
+  String.raw`(?<![A-Za-zÀ-ž\d])[\dOoIl](?:${NUMBER_CHARACTER})*(?![A-Za-zÀ-ž]{3})`,
+  'g',
+);
 /** A final S or B is more often a tax code than a digit, so these two need a digit after them. */
 const MISREAD_DIGIT = /[OoIl]|[SB](?=[.,/]?[\dO])/g;
 /** The S of "S240.00". */

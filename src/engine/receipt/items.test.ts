@@ -42,6 +42,10 @@ describe('item product', () => {
 describe('item amount', () => {
   it.each([
     ['Botox 24u $288.00', 24, 'units'],
+    ['Dysport 50IU $200.00', 50, 'units'],
+    ['Dysport 5OI.U. $200.00', 50, 'units'],
+    ['Botox 20IE 240,00 €', 20, 'units'],
+    ['Botox 2I units $252.00', 21, 'units'],
     ['Botox × 20 $240.00', 20, 'units'],
     ['Botox 100U 40 Units $14.00 $560.00', 40, 'units'],
     ['Botox 25.00 17.00 425.00', 25, 'units'],
@@ -132,6 +136,11 @@ describe('item zones', () => {
     ['crow’s feet', ['crowsFeetL', 'crowsFeetR']],
     ['right masseter', ['masseterR']],
     ['left and right masseter', ['masseterL', 'masseterR']],
+    ['masseter left 10u, right 10u', ['masseterL', 'masseterR']],
+    ['right masseter, left brow', ['browL', 'masseterR']],
+    ['masseter right, brow left', ['browL', 'masseterR']],
+    ['cheeks, left brow', ['browL', 'cheekL', 'cheekR']],
+    ['brow left, cheeks', ['browL', 'cheekL', 'cheekR']],
     ['lip flip', ['upperLip']],
     ['Zornesfalte', ['glabella']],
     ["pattes d'oie", ['crowsFeetL', 'crowsFeetR']],

@@ -49,6 +49,12 @@ describe('parseReceipt', () => {
     expect(parseReceipt(lines, OPTIONS)).toEqual(EMPTY_RECEIPT);
   });
 
+  it('does not read "please quote" as the title of a quote', () => {
+    const lines = ['Please quote invoice number', 'Total $240.00'];
+
+    expect(parseReceipt(lines, OPTIONS).totalCents).toBe(24000);
+  });
+
   it('reads 500 lines', () => {
     expect(parseReceipt(Array(500).fill('Total $5.00'), OPTIONS).totalCents).toBe(500);
   });

@@ -7,6 +7,7 @@ import { findCurrency } from './currency';
 import { findDate } from './date';
 import { isReceiptUsable } from './isReceiptUsable';
 import { findItems } from './items';
+import { listValues } from './phrases';
 import { findProviderName } from './provider';
 import { readRows } from './rows';
 import { readTextRows, type TextRow } from './textRows';
@@ -35,7 +36,9 @@ function isOffer(rows: readonly TextRow[]): boolean {
   return rows
     .slice(0, TITLE_ROW_COUNT)
     .some(
-      ({ tokens }) => tokens.length <= MAX_TITLE_TOKEN_COUNT && findOfferTitles(tokens).length > 0,
+      ({ tokens }) =>
+        tokens.length <= MAX_TITLE_TOKEN_COUNT &&
+        listValues(findOfferTitles(tokens)).includes('offer'),
     );
 }
 

@@ -33,7 +33,7 @@ const MEASURES_AFTER_NON_PRICES = ['units', 'mL', 'syringe', 'vial', 'pieces', '
 /** As in "1,250" and "1.250". */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** The first point of "1.250.00", where OCR confused the two separators. */
-const MISREAD_GROUP_SEPARATOR = /[.,](?=\d{3}[.,]\d\d$)/;
+const MISREAD_GROUP_SEPARATOR = /([.,])(?=\d{3}\1\d\d$)/;
 /** As in "1 150" and "1 150,00". */
 const SPACE_GROUPED_NUMBER = /^\d{1,3} \d{3}(,\d\d)?$/;
 const TWO_DECIMALS = /[.,]\d\d$/;

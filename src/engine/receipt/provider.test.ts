@@ -11,6 +11,8 @@ describe('receipt provider', () => {
     ['capitalizes an upper-case name', ['BIRCHMOUNT MD'], 'Birchmount MD'],
     ['repairs misread letters', ['lronw00d Clinic'], 'Ironwood Clinic'],
     ['keeps a number in a business name', ['Studio 22 Aesthetics'], 'Studio 22 Aesthetics'],
+    ['keeps a number that ends a word', ['Skin101 Clinic'], 'Skin101 Clinic'],
+    ['keeps an ordinal', ['21st Century Dermatology'], '21st Century Dermatology'],
     ['is not the customer', ['Bill to', 'Olivia Trent'], null],
     ['is not a product', ['Botox Cosmetic', '20 @ 12.00 240.00'], null],
   ])('%s', (_, lines, expected) => {

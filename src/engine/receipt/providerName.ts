@@ -19,6 +19,8 @@ const MAX_ABBREVIATION_LENGTH = 3;
 const FIELD_SEPARATOR = / [-|·•/] |[,:;!]|\((?![A-Z]\))/;
 /** A word that starts with a digit or has two in a row. */
 const NUMERIC_WORD = /^\W?\d|\d\d/;
+/** The digits of "21st" and "Skin360" are a printed number, not misread letters. */
+const PRINTED_NUMBER = /^\d+(?:st|nd|rd|th)$|\d\d$/i;
 /** The l of "lronwood": no word starts with l and one of these consonants. */
 const MISREAD_CAPITAL_I = /^l(?=[bcdfgmnrstv])/;
 
@@ -42,7 +44,7 @@ export function isBusinessName(name: string): boolean {
 
 /** Restores letters that OCR read as digits, and a capital I that it read as l. */
 function repairWord(word: string): string {
-  if (!/[A-Za-z]{2}/.test(word)) return word;
+  if (!/[A-Za-z]{2}/.test(word) || PRINTED_NUMBER.test(word)) return word;
   // The class omits l, which may be a misread I.
   const isUpperCase = !/[a-km-z]/.test(word) && /[A-Z]{2}/.test(word);
   if (isUpperCase) return word.replace(/0/g, 'O').replace(/[1l]/g, 'I');

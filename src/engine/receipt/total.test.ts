@@ -1,5 +1,9 @@
 import { parseReceipt } from './parseReceipt';
 
+function parseTotal(lines: string[]): number | null {
+  return parseReceipt(lines, { locale: 'en-US', today: '2027-01-10' }).totalCents;
+}
+
 describe('receipt total', () => {
   it.each([
     ['includes tax', ['Subtotal 400.00', 'Tax 100.00', 'Total 500.00']],
@@ -18,7 +22,7 @@ describe('receipt total', () => {
     ['can be an unlabelled sum', ['Botox $200.00', 'Peel $300.00', 'Altogether $500.00']],
     ['can have a misread label', ['T0TA1 $5OO.00']],
   ])('%s', (_, lines) => {
-    expect(parseReceipt(lines, { locale: 'en-US', today: '2027-01-10' }).totalCents).toBe(50000);
+    expect(parseTotal(lines)).toBe(50000);
   });
 
   it.each(['$1,250.00', '1.250,00 €', '1 250,00 €', "CHF 1'250.00", '1.250 €', '$1, 250 00'])(
@@ -30,9 +34,16 @@ describe('receipt total', () => {
     },
   );
 
-  it('uses the minor unit of the currency', () => {
-    const receipt = parseReceipt(['Total ¥45,000'], { locale: 'en-US', today: '2027-01-10' });
+  it.each([
+    ['Rp 1,250,000.00', 125_000_000],
+    ['1.250.000,00', 125_000_000],
+    ['₹1,20,000.00', 12_000_000],
+    ['$1.250.00', 125_000],
+  ])('reads the group separators of %s', (text, expectedCents) => {
+    expect(parseTotal([`Total ${text}`])).toBe(expectedCents);
+  });
 
-    expect(receipt.totalCents).toBe(45000);
+  it('uses the minor unit of the currency', () => {
+    expect(parseTotal(['Total ¥45,000'])).toBe(45000);
   });
 });

@@ -2,8 +2,8 @@ import { createTagFinder } from '../phrases';
 
 /** Words that give the number beside them its meaning. */
 export const findMeasures = createTagFinder({
-  units: `u, un, unit, units, unt, unts, iu, ui, su, speywood units, e, ie, i.e, einheit, einheiten,
-    einh, unité, unités, unidad, unidades, ud, uds`,
+  units: `u, un, unit, units, unt, unts, iu, i.u, ui, su, speywood units, e, ie, i.e, einheit,
+    einheiten, einh, unité, unités, unidad, unidades, ud, uds`,
   mL: 'ml, mls, cc, ccs, milliliter, milliliters, millilitre, millilitres',
   syringe: `syringe, syringes, syr, syrs, spritze, spritzen, fertigspritze, fertigspritzen,
     seringue, seringues, jeringa, jeringas, jeringuilla, jeringuillas`,
@@ -64,11 +64,12 @@ export const findColumnTitles = createTagFinder({
   balance: 'balance, saldo, solde',
 });
 
-/** Titles of documents that list treatments which have not taken place. */
+/** An `offer` titles a list of treatments that have not taken place; `other` overrides one. */
 export const findOfferTitles = createTagFinder({
   offer: `treatment menu, specials, special offers, service menu, menu of services, price list,
     pricing, quote, quotation, estimate, preisliste, kostenvoranschlag, devis, nos tarifs,
     presupuesto, lista de precios`,
+  other: 'please quote',
 });
 
 /** Catalogue aliases are English; these add other languages and generic treatment names. */
