@@ -16,7 +16,7 @@ import {
   type NumberFormat,
   type VisitDraft,
 } from './draft';
-import { changeCurrency } from './prices';
+import { changeCurrency, changePriceMode } from './prices';
 import { chooseProviderByName, type ProviderContext } from './providerChoice';
 import { distributeRow, listSelectedZoneIds, markRowScanned, toggleZone } from './rows';
 
@@ -79,19 +79,19 @@ function createLineRow(item: ReceiptItem, products: ProductIndex, format: Number
 
 function addItems(draft: VisitDraft, items: ReceiptItem[], context: ReceiptContext): DraftRow[] {
   const format = { currency: draft.currency, locale: context.locale };
-  const claimedZoneIds = new Set<ZoneId>();
+  const assignedZoneIds = new Set<ZoneId>();
   // Unassigned lines of an earlier scan are dropped, so that a second scan does not repeat them.
   let rows = draft.rows.filter((row) => row.zoneIds.length > 0);
   for (const item of items) {
     rows = [...rows, markRowScanned(createLineRow(item, context.products, format))];
-    if (item.zoneIds.some((zoneId) => claimedZoneIds.has(zoneId))) continue;
+    if (item.zoneIds.some((zoneId) => assignedZoneIds.has(zoneId))) continue;
     rows = assignZones(rows, rows.length - 1, item.zoneIds, format);
-    item.zoneIds.forEach((zoneId) => claimedZoneIds.add(zoneId));
+    item.zoneIds.forEach((zoneId) => assignedZoneIds.add(zoneId));
   }
   return rows;
 }
 
-function applyPrices(
+function applyItemsAndTotal(
   draft: VisitDraft,
   receipt: ParsedReceipt,
   context: ReceiptContext,
@@ -107,11 +107,14 @@ function applyPrices(
     cents === null ? null : Math.round(cents * 10 ** digitShift);
 
   const items = receipt.items.map((item) => ({ ...item, priceCents: scaleCents(item.priceCents) }));
-  const nextDraft = { ...relabelledDraft, rows: addItems(relabelledDraft, items, context) };
-  if (hasItemPrice) return { ...nextDraft, priceMode: 'perZone' };
-  if (receipt.totalCents === null) return nextDraft;
+  // The mode changes before rows are added, so that existing rows keep their computed prices.
+  const baseDraft = hasItemPrice
+    ? changePriceMode(relabelledDraft, 'perZone', locale)
+    : relabelledDraft;
+  const nextDraft = { ...baseDraft, rows: addItems(baseDraft, items, context) };
+  if (hasItemPrice || receipt.totalCents === null) return nextDraft;
   const totalText = formatPriceText(scaleCents(receipt.totalCents), format);
-  return { ...nextDraft, priceMode: 'total', totalText, scanned: { totalText } };
+  return { ...nextDraft, priceMode: 'total', totalText, scanned: { ...draft.scanned, totalText } };
 }
 
 /** Fills `draft` with what the receipt states. Fields that it does not state are kept. */
@@ -120,7 +123,7 @@ export function applyReceipt(
   receipt: ParsedReceipt,
   context: ReceiptContext,
 ): VisitDraft {
-  let nextDraft = applyPrices(draft, receipt, context);
+  let nextDraft = applyItemsAndTotal(draft, receipt, context);
   if (receipt.date) {
     const { date } = receipt;
     nextDraft = { ...nextDraft, date, scanned: { ...nextDraft.scanned, date } };
