@@ -23,9 +23,8 @@ function printAccuracy(outcomes: readonly Outcome[]): void {
 function printErrors(outcomes: readonly Outcome[]): void {
   for (const { receiptId, field, isCorrect, expected, actual } of outcomes) {
     if (isCorrect) continue;
-    console.log(
-      `${receiptId} ${field}: expected ${JSON.stringify(expected)}, received ${JSON.stringify(actual)}`,
-    );
+    const mismatch = `expected ${JSON.stringify(expected)}, received ${JSON.stringify(actual)}`;
+    console.log(`${receiptId} ${field}: ${mismatch}`);
   }
 }
 

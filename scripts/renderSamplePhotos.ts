@@ -2,9 +2,10 @@ import { chromium, type Page } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { FRONT_GEOMETRY } from '@/data/faceGeometry';
+import type { FaceLayer, LayerRole } from '@/types/faceGeometry';
+
 import { findChromium } from './findChromium';
-import { FRONT_GEOMETRY } from '../src/data/faceGeometry';
-import type { FaceLayer, LayerRole } from '../src/types/faceGeometry';
 
 const OUTPUT_PATH = path.join(__dirname, '../dev/scenarios/sampleImages.json');
 const IMAGE_SIZE = { width: 640, height: 800 };

@@ -4,6 +4,7 @@ import { BUILT_IN_PRODUCTS } from '@/data/products';
 import { normalizeName } from '@/engine/names';
 import { joinBoxes, type TextBox } from '@/engine/receipt/joinBoxes';
 import { parseReceipt } from '@/engine/receipt/parseReceipt';
+import { isBranded } from '@/engine/receipt/product';
 import type { ParsedReceipt, ReceiptItem } from '@/types/receipt';
 
 type LabelledItem = Omit<ReceiptItem, 'zoneIds'>;
@@ -71,7 +72,7 @@ function isSameItem(expected: LabelledItem, actual: ReceiptItem): boolean {
 }
 
 function isBrandedItem({ productId }: ReceiptItem): boolean {
-  return BUILT_IN_PRODUCTS.some(({ id, brandFamily }) => id === productId && brandFamily !== null);
+  return BUILT_IN_PRODUCTS.some((product) => product.id === productId && isBranded(product));
 }
 
 function compareItems(

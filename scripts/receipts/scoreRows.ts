@@ -23,7 +23,7 @@ export function tiltBoxes(boxes: readonly TextBox[], degrees: number): TextBox[]
   });
 }
 
-/** Whether each labelled row is rebuilt exactly. Sorting by text destroys the reading order. */
+/** Whether each labelled row is rebuilt exactly. Sorting by text removes the reading order. */
 export function scoreRows({ id, boxes, expected }: LabelledBoxes): Outcome[] {
   const unorderedBoxes = [...boxes].sort((first, second) => first.text.localeCompare(second.text));
   return TILT_DEGREES.flatMap((degrees) => {

@@ -149,7 +149,7 @@ export const CURRENCY_NAMES: Readonly<Record<string, string>> = {
   ZMW: 'Zambian Kwacha',
 };
 
-/** ISO 4217 exponents other than 2. Bundled so that stored prices never depend on the OS version. */
+/** ISO 4217 exponents other than 2. Bundled, so stored prices never depend on the OS version. */
 export const MINOR_DIGIT_EXCEPTIONS: Readonly<Record<string, number>> = {
   BIF: 0,
   CLP: 0,

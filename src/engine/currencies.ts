@@ -2,7 +2,7 @@ import { CURRENCY_NAMES } from '@/data/currencies';
 
 import { getUniqueValues } from './collections';
 
-/** Ordered by code. `currentCurrency` is always listed, since a device can report an unknown one. */
+/** Ordered by code. Always lists `currentCurrency`, since a device can report an unknown one. */
 export function listCurrencyOptions(currentCurrency: string): { value: string; label: string }[] {
   return getUniqueValues([...Object.keys(CURRENCY_NAMES), currentCurrency])
     .sort()

@@ -3,10 +3,8 @@ import type { UnitType } from '@/types/product';
 import { getUniqueValues, groupBy } from './collections';
 import { formatNumber } from './format';
 import { sumAmounts } from './split';
-import { formatAmount, UNIT_LABELS } from './totals';
+import { formatAmount, UNIT_LABELS, UNKNOWN_AMOUNT_TEXT } from './totals';
 import type { ZoneRecord } from './visits';
-
-const MISSING_AMOUNT_TEXT = 'amount unknown';
 
 interface DoseTerm {
   amount: number | null;
@@ -36,10 +34,10 @@ export function formatDose(records: readonly ZoneRecord[], locale: string): stri
     const sum = amounts.map((amount) => formatNumber(amount, locale)).join(' + ');
     return `${sum} ${UNIT_LABELS[firstTerm.unitType].plural}`;
   }
-  if (terms.every((term) => term.amount === null)) return 'Amount unknown';
+  if (terms.every((term) => term.amount === null)) return UNKNOWN_AMOUNT_TEXT;
   return terms
     .map(({ amount, unitType }) =>
-      amount === null ? MISSING_AMOUNT_TEXT : formatAmount(amount, unitType, locale),
+      amount === null ? UNKNOWN_AMOUNT_TEXT.toLowerCase() : formatAmount(amount, unitType, locale),
     )
     .join(' + ');
 }

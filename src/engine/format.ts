@@ -1,5 +1,5 @@
 import { MINOR_DIGIT_EXCEPTIONS } from '@/data/currencies';
-import { AMOUNT_DECIMAL_COUNT } from '@/types/limits';
+import { AMOUNT_DECIMAL_COUNT, MAX_PRICE_MAJOR_UNITS } from '@/types/limits';
 import type { CalendarDate } from '@/types/primitives';
 
 import { getYear } from './calendarDate';
@@ -36,11 +36,18 @@ export function getMinorDigitCount(currency: string): number {
   return MINOR_DIGIT_EXCEPTIONS[currency] ?? 2;
 }
 
+export function toMajorUnits(cents: number, currency: string): number {
+  return cents / 10 ** getMinorDigitCount(currency);
+}
+
+export function getMaxPriceCents(currency: string): number {
+  return MAX_PRICE_MAJOR_UNITS * 10 ** getMinorDigitCount(currency);
+}
+
 /** Omits the fraction of a whole amount: "$240", but "$19.99". */
 export function formatMoney({ cents, currency }: Money, locale: string): string {
-  const minorDigitCount = getMinorDigitCount(currency);
-  const majorUnits = cents / 10 ** minorDigitCount;
-  const digitCount = Number.isInteger(majorUnits) ? 0 : minorDigitCount;
+  const majorUnits = toMajorUnits(cents, currency);
+  const digitCount = Number.isInteger(majorUnits) ? 0 : getMinorDigitCount(currency);
   return getOrCreate(
     numberFormats,
     `${locale} ${currency} ${digitCount}`,

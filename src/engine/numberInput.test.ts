@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { formatMoney, formatNumber } from './format';
 import { parseAmount, parseMoney } from './numberInput';
 
-const LOCALES =
-  'en-US en-GB en-IN en-SE en-DK de-DE de-AT de-CH fr-FR fr-CH es-ES pt-BR sv-SE pl-PL ja-JP ko-KR ar-EG ar-KW fa-IR he-IL'.split(
-    ' ',
-  );
+const LOCALES = [
+  'en-US en-GB en-IN en-SE en-DK de-DE de-AT de-CH fr-FR fr-CH',
+  'es-ES pt-BR sv-SE pl-PL ja-JP ko-KR ar-EG ar-KW fa-IR he-IL',
+].flatMap((locales) => locales.split(' '));
 
 describe('parseMoney', () => {
   it.each([

@@ -1,6 +1,7 @@
 import { AMOUNT_DECIMAL_COUNT } from '@/types/limits';
 
 import { formatMoney, formatNumber, getMinorDigitCount } from './format';
+import { fromThousandths } from './split';
 
 // Code points of the digit zero in Arabic-Indic, Persian, Devanagari, Bengali and Myanmar.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
@@ -113,5 +114,5 @@ export function parseAmount(text: string, { locale }: { locale: string }): numbe
     AMOUNT_DECIMAL_COUNT,
     findDecimalSeparator(formatNumber(0.5, locale)),
   );
-  return thousandths === null ? null : thousandths / 10 ** AMOUNT_DECIMAL_COUNT;
+  return thousandths === null ? null : fromThousandths(thousandths);
 }

@@ -11,7 +11,10 @@ import { buildTreatment, deriveLog, TODAY } from '../../test/builders';
 
 const FILLER = 'juvedermVoluma';
 
-function planFor(treatments, { reminderLimit = null, time = '12:00', settings, ...fields } = {}) {
+function planLogReminders(
+  treatments,
+  { reminderLimit = null, time = '12:00', settings, ...fields } = {},
+) {
   const { statuses, document } = deriveLog({ treatments, settings, ...fields });
   const now = new Date(`${TODAY}T${time}`);
   return planReminders({ statuses, settings: document.settings, reminderLimit, now });
@@ -24,7 +27,7 @@ describe('planReminders', () => {
   it('plans a reminder 14 days before the wear-off date at 10:00 local time', () => {
     const treatment = buildTreatment({ daysAgo: 70, zones: [{ id: 'row' }] });
 
-    expect(planFor([treatment])).toEqual([
+    expect(planLogReminders([treatment])).toEqual([
       {
         id: 'reminder-row',
         zoneTreatmentId: 'row',
@@ -43,29 +46,31 @@ describe('planReminders', () => {
     ['09:59', 'scheduled'],
     ['10:00', 'delivered'],
   ])('at %s on the fire date, the state is %s', (time, expectedState) => {
-    expect(planFor([buildTreatment({ daysAgo: 76 })], { time })).toMatchObject([
+    expect(planLogReminders([buildTreatment({ daysAgo: 76 })], { time })).toMatchObject([
       { state: expectedState },
     ]);
   });
 
   it('keeps a delivered reminder on the wear-off date', () => {
-    expect(planFor([buildTreatment({ daysAgo: 90 })])).toMatchObject([
+    expect(planLogReminders([buildTreatment({ daysAgo: 90 })])).toMatchObject([
       { state: 'delivered', notificationId: null },
     ]);
   });
 
   it('drops a reminder after the wear-off date', () => {
-    expect(planFor([buildTreatment({ daysAgo: 91 })])).toEqual([]);
+    expect(planLogReminders([buildTreatment({ daysAgo: 91 })])).toEqual([]);
   });
 
   it('plans nothing while reminders are off', () => {
-    expect(planFor([buildTreatment()], { settings: { remindersEnabled: false } })).toEqual([]);
+    expect(planLogReminders([buildTreatment()], { settings: { remindersEnabled: false } })).toEqual(
+      [],
+    );
   });
 
   it('follows a duration override', () => {
     const durationOverrides = [{ zoneId: 'forehead', category: 'neurotoxin', days: 60 }];
 
-    expect(planFor([buildTreatment()], { durationOverrides })).toMatchObject([
+    expect(planLogReminders([buildTreatment()], { durationOverrides })).toMatchObject([
       { fireDate: '2027-02-25' },
     ]);
   });
@@ -73,7 +78,7 @@ describe('planReminders', () => {
   it('does not move for a touch-up', () => {
     const touchUp = buildTreatment({ daysAgo: 56, isTouchUp: true });
 
-    expect(planFor([buildTreatment({ daysAgo: 70 }), touchUp])).toMatchObject([
+    expect(planLogReminders([buildTreatment({ daysAgo: 70 }), touchUp])).toMatchObject([
       { fireDate: '2027-01-16' },
     ]);
   });
@@ -81,7 +86,7 @@ describe('planReminders', () => {
   it('plans nothing for a result that the user reported as worn off', () => {
     const zones = [{ zoneId: 'lips', productId: FILLER, endedOn: TODAY }];
 
-    expect(planFor([buildTreatment({ daysAgo: 40, zones })])).toEqual([]);
+    expect(planLogReminders([buildTreatment({ daysAgo: 40, zones })])).toEqual([]);
   });
 
   describe('with a limit of 1', () => {
@@ -91,7 +96,7 @@ describe('planReminders', () => {
         buildTreatment({ daysAgo: 70, zones: ['forehead', 'glabella'] }),
       ];
 
-      expect(planFor(treatments, { reminderLimit: 1 })).toMatchObject([
+      expect(planLogReminders(treatments, { reminderLimit: 1 })).toMatchObject([
         { zoneId: 'forehead', state: 'scheduled', notificationId: 'wear-off-2027-01-16' },
         { zoneId: 'glabella', state: 'scheduled', notificationId: 'wear-off-2027-01-16' },
         { zoneId: 'chin', state: 'cancelled', notificationId: null },
@@ -104,7 +109,7 @@ describe('planReminders', () => {
         buildTreatment({ daysAgo: 30, zones: ['chin'] }),
       ];
 
-      expect(planFor(treatments, { reminderLimit: 1 })).toMatchObject([
+      expect(planLogReminders(treatments, { reminderLimit: 1 })).toMatchObject([
         { state: 'delivered' },
         { state: 'scheduled' },
       ]);
@@ -118,28 +123,30 @@ describe('planReminders', () => {
     ];
 
     it('keeps both reminders without a limit', () => {
-      expect(planFor(treatments)).toMatchObject([
+      expect(planLogReminders(treatments)).toMatchObject([
         { fireDate: '2027-01-21' },
         { fireDate: '2027-03-27' },
       ]);
     });
 
     it('names the category of the older record in its title', () => {
-      expect(groupReminders(planFor(treatments)).map(formatReminderTitle)).toEqual([
+      expect(groupReminders(planLogReminders(treatments)).map(formatReminderTitle)).toEqual([
         'Chin (filler)',
         'Chin',
       ]);
     });
 
     it('follows only the most recent record with a limit', () => {
-      expect(planFor(treatments, { reminderLimit: 1 })).toMatchObject([{ fireDate: '2027-03-27' }]);
+      expect(planLogReminders(treatments, { reminderLimit: 1 })).toMatchObject([
+        { fireDate: '2027-03-27' },
+      ]);
     });
   });
 });
 
 describe('buildNotificationRequests', () => {
   const planPair = () =>
-    planFor([buildTreatment({ daysAgo: 70, zones: ['glabella', 'forehead'] })]);
+    planLogReminders([buildTreatment({ daysAgo: 70, zones: ['glabella', 'forehead'] })]);
 
   it('builds one neutral request per fire date, which opens the first zone', () => {
     expect(buildRequests(planPair())).toEqual([
@@ -161,7 +168,7 @@ describe('buildNotificationRequests', () => {
   });
 
   it('builds no request for a delivered reminder', () => {
-    expect(buildRequests(planFor([buildTreatment({ daysAgo: 80 })]))).toEqual([]);
+    expect(buildRequests(planLogReminders([buildTreatment({ daysAgo: 80 })]))).toEqual([]);
   });
 
   it('keeps the soonest 60 of 90 fire dates', () => {
@@ -171,7 +178,7 @@ describe('buildNotificationRequests', () => {
       ),
     );
 
-    const requests = buildRequests(planFor(treatments));
+    const requests = buildRequests(planLogReminders(treatments));
 
     expect(requests).toHaveLength(60);
     expect(requests.at(-1).date).toBe('2027-12-27');
@@ -185,8 +192,8 @@ describe('hasDistantReminder', () => {
   ])('for a duration of %i days is %s', (days, expected) => {
     const durationOverrides = [{ zoneId: 'forehead', category: 'neurotoxin', days }];
 
-    expect(hasDistantReminder(planFor([buildTreatment()], { durationOverrides }), TODAY)).toBe(
-      expected,
-    );
+    expect(
+      hasDistantReminder(planLogReminders([buildTreatment()], { durationOverrides }), TODAY),
+    ).toBe(expected);
   });
 });

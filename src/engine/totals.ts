@@ -23,6 +23,7 @@ export const UNIT_LABELS: Record<UnitType, { singular: string; plural: string }>
   vial: { singular: 'vial', plural: 'vials' },
 };
 
+export const UNKNOWN_AMOUNT_TEXT = 'Amount unknown';
 export const MISSING_AMOUNTS_TEXT = 'Some amounts missing';
 
 const UNIT_TYPES = Object.keys(UNIT_LABELS) as UnitType[];

@@ -19,7 +19,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 describe('backing up', () => {
-  it('shares a dated ZIP and stores lastBackupAt', async () => {
+  it('shares a dated ZIP', async () => {
     const { store, services } = await launchStore({ ...PHOTO_LOG, now: NOW });
 
     await store.dispatch(shareBackup((await store.dispatch(createBackup())).value));
@@ -27,6 +27,13 @@ describe('backing up', () => {
     expect(services.sharing.requests).toEqual([
       { uri: 'file:///cache/Evenfall-backup-2027-01-10.zip', mimeType: 'application/zip' },
     ]);
+  });
+
+  it('stores lastBackupAt after the share', async () => {
+    const { store, services } = await launchStore({ ...PHOTO_LOG, now: NOW });
+
+    await store.dispatch(shareBackup((await store.dispatch(createBackup())).value));
+
     expect(readStoredDocument(services).settings.lastBackupAt).toBe(NOW);
   });
 

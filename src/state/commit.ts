@@ -48,7 +48,7 @@ async function writeDocument(
 
 /**
  * The only way to change a loaded document. The store is updated after the write succeeds, and
- * image files that the surviving document does not refer to are deleted. Never rejects.
+ * image files that the stored document does not refer to are deleted. Never rejects.
  */
 export function commitChange(prepareChange: PrepareChange): CommitThunk {
   return (dispatch, getState, { services: { storage, files }, enqueueWrite }) => {

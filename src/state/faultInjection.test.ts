@@ -1,17 +1,10 @@
-import { createDraft, createRow } from '@/engine/draft/draft';
-
 import { deleteAllData } from './deleteAllThunks';
 import { addPhoto } from './photoThunks';
 import { restoreBackup } from './restoreThunks';
 import { deleteVisit, saveVisit } from './visitThunks';
 import { buildZip, stageBackupFile } from '../../test/backupFiles';
-import {
-  buildDocument,
-  buildPhoto,
-  buildProvider,
-  buildTreatment,
-  TODAY,
-} from '../../test/builders';
+import { buildDraft } from '../../test/buildDraft';
+import { buildDocument, buildPhoto, buildProvider, buildTreatment } from '../../test/builders';
 import { flushPromises, launchStore } from '../../test/launchStore';
 
 const LOG = {
@@ -34,20 +27,16 @@ const BACKUP = buildZip({
 
 const pickImage = ({ files }) => files.addCacheFile('picked.jpg', Uint8Array.of(0xff, 0xd8));
 
-function buildDraft(services) {
-  return {
-    ...createDraft({ date: TODAY, providerId: null, currency: 'USD' }),
-    rows: [createRow({ zoneIds: ['chin'], productId: 'botox', amountText: '4', priceText: '50' })],
-    receiptUri: pickImage(services),
-    isReceiptKept: true,
-  };
+function buildReceiptDraft(services) {
+  const rows = [{ zoneIds: ['chin'] }];
+  return buildDraft({ rows, receiptUri: pickImage(services), isReceiptKept: true });
 }
 
 const restoreFile = (services) => restoreBackup(stageBackupFile(services, BACKUP));
 
 const OPERATIONS = [
-  ['save', LOG, (services) => saveVisit('new', buildDraft(services))],
-  ['edit', LOG, (services) => saveVisit('visit', buildDraft(services))],
+  ['save', LOG, (services) => saveVisit('new', buildReceiptDraft(services))],
+  ['edit', LOG, (services) => saveVisit('visit', buildReceiptDraft(services))],
   ['delete', LOG, () => deleteVisit('visit')],
   [
     'add photo',
@@ -77,7 +66,7 @@ const FILE_METHOD_NAMES = [
   'clearCache',
 ];
 
-/** Rejects each storage and file call for which `shouldFail` holds, until `jest.restoreAllMocks`. */
+/** Rejects each storage and file call for which `shouldFail` holds, until mocks are restored. */
 function injectFaults({ storage, files }, shouldFail) {
   const counter = { callCount: 0 };
   function interceptMethod(target, methodName) {
@@ -85,8 +74,9 @@ function injectFaults({ storage, files }, shouldFail) {
     jest.spyOn(target, methodName).mockImplementation(async (...args) => {
       if (shouldFail(counter.callCount++)) throw new Error(`injected fault in ${methodName}`);
       const result = await method(...args);
-      if (methodName === 'openFile')
+      if (methodName === 'openFile') {
         ['read', 'close'].forEach((name) => interceptMethod(result, name));
+      }
       return result;
     });
   }
@@ -156,7 +146,7 @@ describe.each(OPERATIONS)('%s', (_operationName, options, createThunk) => {
   );
 });
 
-it('leaves no file behind when the app is killed right after delete-all stored its change', async () => {
+it('leaves no file when the app is killed after delete-all stored its change', async () => {
   const { state } = await runOperation(LOG, deleteAllData, (callIndex) => callIndex >= 1);
 
   expect([state.document.treatments, state.privateFiles.size, state.cacheFileCount]).toEqual([

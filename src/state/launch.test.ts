@@ -104,7 +104,7 @@ describe('a successful launch', () => {
   });
 
   // The fixture stores no built-in product, so each catalogue update runs this test against it.
-  it('joins stored visits and a custom product to the current catalogue without duplicates', async () => {
+  it('joins stored visits and a custom product to the catalogue without duplicates', async () => {
     const services = createTestServices();
     services.storage.values.set(DOCUMENT_KEY, strFromU8(readVersion1Fixture('document.json')));
     const { store } = await launchStore({ services });

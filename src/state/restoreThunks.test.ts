@@ -69,13 +69,11 @@ describe('Back up, Delete all data, Restore', () => {
 });
 
 describe('inspectBackup', () => {
-  it('describes the backup and changes nothing', async () => {
-    const { store, services } = await launchStore(PHOTO_LOG);
-    const before = readStoredLog(services);
+  const inspectFixture = ({ store, services }) =>
+    store.dispatch(inspectBackup(stageBackupFile(services, readVersion1Fixture('backup.zip'))));
 
-    const result = await store.dispatch(
-      inspectBackup(stageBackupFile(services, readVersion1Fixture('backup.zip'))),
-    );
+  it('describes the backup', async () => {
+    const result = await inspectFixture(await launchStore(PHOTO_LOG));
 
     expect(result.value).toEqual({
       createdAt: '2026-12-20T18:00:00.000Z',
@@ -88,7 +86,15 @@ describe('inspectBackup', () => {
         lastVisitDate: '2026-12-14',
       },
     });
-    expect(readStoredLog(services)).toEqual(before);
+  });
+
+  it('changes nothing', async () => {
+    const app = await launchStore(PHOTO_LOG);
+    const before = readStoredLog(app.services);
+
+    await inspectFixture(app);
+
+    expect(readStoredLog(app.services)).toEqual(before);
   });
 });
 

@@ -28,8 +28,8 @@ export interface BackupContents {
   missingImageCount: number;
 }
 
-/** Resolves to the path on this device of the backup's image at `path`. */
-type StoreImage = (path: string, bytes: Uint8Array, isPathTaken: boolean) => Promise<string>;
+/** Resolves to the image's path on this device. `pathExists` is true when a file is at `path`. */
+type StoreImage = (path: string, bytes: Uint8Array, pathExists: boolean) => Promise<string>;
 
 interface Extraction {
   document: LogDocument;
@@ -47,10 +47,13 @@ async function extractArchive(
   const storedPaths = new Map<string, string>();
   await processPaths(paths, options, async (path) => {
     const bytes = await readImage(path);
-    const isPathTaken = existingPaths.has(path);
-    if (bytes) storedPaths.set(path, await options.storeImage(path, bytes, isPathTaken));
-    // A path is a random id, so the file on this device is the image that the backup lacks.
-    else if (isPathTaken) storedPaths.set(path, path);
+    const pathExists = existingPaths.has(path);
+    if (bytes) {
+      storedPaths.set(path, await options.storeImage(path, bytes, pathExists));
+    } else if (pathExists) {
+      // A path is a random id, so the file on this device is the image that the backup lacks.
+      storedPaths.set(path, path);
+    }
   });
   const document = buildRestoredDocument(backup, storedPaths, options.deviceSettings);
   const contents = {
@@ -101,9 +104,9 @@ function hasSameBytes(first: Uint8Array | null, second: Uint8Array): boolean {
 
 /** Never overwrites a file, so the current log stays intact until the document is replaced. */
 function createImageStager({ files, system }: Services, stagedPaths: string[]): StoreImage {
-  return async (path, bytes, isPathTaken) => {
-    if (isPathTaken && hasSameBytes(await files.readPrivateFile(path), bytes)) return path;
-    const stagedPath = isPathTaken ? createImagePath(system.createId()) : path;
+  return async (path, bytes, pathExists) => {
+    if (pathExists && hasSameBytes(await files.readPrivateFile(path), bytes)) return path;
+    const stagedPath = pathExists ? createImagePath(system.createId()) : path;
     stagedPaths.push(stagedPath);
     await files.writePrivateFile(stagedPath, bytes);
     return stagedPath;
@@ -112,8 +115,9 @@ function createImageStager({ files, system }: Services, stagedPaths: string[]): 
 
 function replaceDocument(prepareDocument: () => Promise<LogDocument>): CommitThunk {
   return async (dispatch, getState) => {
-    if (getState().load.status !== 'ready')
+    if (getState().load.status !== 'ready') {
       return dispatch(replaceUnreadableDocument(prepareDocument));
+    }
     // A fresh install has no stored document, and staged images without one look like lost data.
     const result = await dispatch(updateSettings({}));
     if (!result.ok) return result;
@@ -150,7 +154,7 @@ export function restoreBackup(
       const isTooLarge = !commitResult.ok && commitResult.failure === 'documentTooLarge';
       throw new BackupError(
         isTooLarge ? 'documentTooLarge' : 'fileAccessFailed',
-        'the commit failed',
+        `commitResult is ${JSON.stringify(commitResult)}`,
       );
     }
 

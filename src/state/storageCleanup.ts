@@ -22,8 +22,8 @@ async function deleteUnreferencedFiles(files: FileStore, document: LogDocument):
 }
 
 /**
- * Deletes whatever the loaded document does not account for, which also completes an interrupted
- * change. Resolves to false when something remains. Never rejects.
+ * Deletes the cache and every unreferenced private file, which also completes an interrupted
+ * change. Resolves to false when a deletion failed. Never rejects.
  */
 export function cleanUpStorage(): AppThunk<Promise<boolean>> {
   return (_dispatch, getState, { services: { files, notifications }, enqueueWrite }) =>

@@ -59,7 +59,7 @@ export function createAppStore(services: Services): AppStore {
   return configureStore({
     reducer: rootReducer,
     preloadedState: { clock: readClock(services.system) },
-    // DevTools would expose the log, and both checks walk the whole document on every action.
+    // DevTools would expose the log, and both checks traverse the whole document on every action.
     devTools: false,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

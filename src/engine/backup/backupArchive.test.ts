@@ -137,7 +137,7 @@ describe('readBackupArchive', () => {
     expect([document, strFromU8(await readImage('images/0.jpg'))]).toEqual([DOCUMENT, 'jpeg']);
   });
 
-  const withEntry = (name, content = 'x') => buildZip({ ...ENTRIES, [name]: content });
+  const buildZipWithEntry = (name, content = 'x') => buildZip({ ...ENTRIES, [name]: content });
   const manyEntries = Array.from({ length: 10_000 }, (_, index) => [`images/${index}.jpg`, '']);
 
   it.each([
@@ -150,25 +150,29 @@ describe('readBackupArchive', () => {
       'damagedArchive',
       patchDirectory(buildZip({ 'evenfall.json': '{}' }), 16, 0),
     ],
-    ['a newer schema', 'newerSchema', withEntry('evenfall.json', { schemaVersion: 2 })],
-    ['malformed JSON', 'invalid', withEntry('evenfall.json', '{')],
+    ['a newer schema', 'newerSchema', buildZipWithEntry('evenfall.json', { schemaVersion: 2 })],
+    ['malformed JSON', 'invalid', buildZipWithEntry('evenfall.json', '{')],
     [
       'broken references',
       'brokenReferences',
-      withEntry('evenfall.json', { ...DOCUMENT, treatments: [] }),
+      buildZipWithEntry('evenfall.json', { ...DOCUMENT, treatments: [] }),
     ],
     [
       'too many records',
       'documentTooLarge',
-      withEntry('evenfall.json', buildDocument(buildLogOfSize(1_799_501))),
+      buildZipWithEntry('evenfall.json', buildDocument(buildLogOfSize(1_799_501))),
     ],
-    ['a parent path', 'unexpectedEntry', withEntry('images/../../a.jpg')],
-    ['an absolute path', 'unexpectedEntry', withEntry('/images/a.jpg')],
+    ['a parent path', 'unexpectedEntry', buildZipWithEntry('images/../../a.jpg')],
+    ['an absolute path', 'unexpectedEntry', buildZipWithEntry('/images/a.jpg')],
     ['a parent root directory', 'unexpectedEntry', buildZip({ '../evenfall.json': DOCUMENT })],
-    ['an unknown file', 'unexpectedEntry', withEntry('notes.txt')],
-    ['a second document', 'unexpectedEntry', withEntry('old/evenfall.json', DOCUMENT)],
-    ['a duplicate image', 'unexpectedEntry', withEntry('images\\0.jpg')],
-    ['an entry over 25 MB', 'entryTooLarge', withEntry('images/0.jpg', new Uint8Array(25_000_001))],
+    ['an unknown file', 'unexpectedEntry', buildZipWithEntry('notes.txt')],
+    ['a second document', 'unexpectedEntry', buildZipWithEntry('old/evenfall.json', DOCUMENT)],
+    ['a duplicate image', 'unexpectedEntry', buildZipWithEntry('images\\0.jpg')],
+    [
+      'an entry over 25 MB',
+      'entryTooLarge',
+      buildZipWithEntry('images/0.jpg', new Uint8Array(25_000_001)),
+    ],
     [
       '10,001 entries',
       'tooManyEntries',

@@ -35,6 +35,8 @@ const ZIP64_END_RECORD_SIZE = 56;
 const ZIP64_EXTRA_FIELD_ID = 1;
 /** A 32-bit field with this value has its real value in the ZIP64 extra field. */
 const ZIP64_MARKER = 0xffffffff;
+/** In the order of the ZIP64 extra field, which holds only the marked values. */
+const ZIP64_VALUE_KEYS = ['size', 'compressedSize', 'headerOffset'] as const;
 const MAX_COMMENT_BYTES = 0xffff;
 const MAX_BYTES_PER_DIRECTORY_ENTRY = 1024;
 
@@ -96,22 +98,22 @@ async function locateDirectory(source: ByteSource): Promise<DirectoryLocation> {
   };
 }
 
-function applyZip64Field(entry: ZipEntry, extraFields: ByteView): void {
-  let offset = 0;
-  for (const key of ['size', 'compressedSize', 'headerOffset'] as const) {
-    if (entry[key] !== ZIP64_MARKER) continue;
-    if (offset === 0) offset = findZip64Values(extraFields);
-    entry[key] = extraFields.readUint(offset, 8);
-    offset += 8;
-  }
-}
-
+/** The offset of the first value. Each extra field starts with a 2-byte id and a 2-byte size. */
 function findZip64Values(extraFields: ByteView): number {
   let offset = 0;
   while (extraFields.readUint(offset, 2) !== ZIP64_EXTRA_FIELD_ID) {
     offset += 4 + extraFields.readUint(offset + 2, 2);
   }
   return offset + 4;
+}
+
+function applyZip64Field(entry: ZipEntry, extraFields: ByteView): void {
+  const markedKeys = ZIP64_VALUE_KEYS.filter((key) => entry[key] === ZIP64_MARKER);
+  if (markedKeys.length === 0) return;
+  const valuesOffset = findZip64Values(extraFields);
+  for (const [index, key] of markedKeys.entries()) {
+    entry[key] = extraFields.readUint(valuesOffset + index * 8, 8);
+  }
 }
 
 function parseEntries(directory: ByteView, entryCount: number): ZipEntry[] {

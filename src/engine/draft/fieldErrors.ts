@@ -4,13 +4,12 @@ import {
   MAX_LOT_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
-  MAX_PRICE_MAJOR_UNITS,
   MIN_VISIT_DATE,
 } from '@/types/limits';
 import type { CalendarDate } from '@/types/primitives';
 
 import { getYear } from '../calendarDate';
-import { formatNumber, getMinorDigitCount } from '../format';
+import { formatNumber, getMaxPriceCents, getMinorDigitCount } from '../format';
 import { cleanName } from '../names';
 import { parseAmount, parseMoney } from '../numberInput';
 import { toThousandths } from '../split';
@@ -58,7 +57,7 @@ export function getAmountError(text: string, locale: string, zoneCount = 1): str
 }
 
 export function getPriceLimitError(cents: number, format: NumberFormat): string | null {
-  const maxCents = MAX_PRICE_MAJOR_UNITS * 10 ** getMinorDigitCount(format.currency);
+  const maxCents = getMaxPriceCents(format.currency);
   return cents > maxCents ? `The price can be up to ${formatPriceText(maxCents, format)}.` : null;
 }
 

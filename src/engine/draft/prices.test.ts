@@ -1,7 +1,7 @@
 import { changeCurrency, changePriceMode, getRowPrices } from './prices';
 import { buildDraft } from '../../../test/buildDraft';
 
-const perUnit = (rows, rateText = '12') =>
+const buildPerUnitDraft = (rows, rateText = '12') =>
   buildDraft({ priceMode: 'perUnit', rateTexts: { botox_units: rateText }, rows });
 
 it('splits one total equally between form rows, counting a pair once', () => {
@@ -12,19 +12,19 @@ it('splits one total equally between form rows, counting a pair once', () => {
 });
 
 it('makes per-unit rows sum to the rate times the whole amount', () => {
-  const draft = perUnit([{ amountText: '0.5' }, { amountText: '0.5' }], '333.33');
+  const draft = buildPerUnitDraft([{ amountText: '0.5' }, { amountText: '0.5' }], '333.33');
 
   expect(getRowPrices(draft, 'en-US')).toEqual([16667, 16666]);
 });
 
 it('uses the typed price in per-unit mode when the amount is unknown', () => {
-  const draft = perUnit([{ isAmountUnknown: true, priceText: '95' }]);
+  const draft = buildPerUnitDraft([{ isAmountUnknown: true, priceText: '95' }]);
 
   expect(getRowPrices(draft, 'en-US')).toEqual([9500]);
 });
 
 it('carries computed prices into empty price fields only', () => {
-  const draft = perUnit([{ priceText: '' }, { priceText: '199' }]);
+  const draft = buildPerUnitDraft([{ priceText: '' }, { priceText: '199' }]);
 
   const { rows } = changePriceMode(draft, 'perZone', 'en-US');
 

@@ -1,4 +1,4 @@
-import { formatNumber, getMinorDigitCount } from '../format';
+import { formatNumber, toMajorUnits } from '../format';
 import { parseAmount, parseMoney } from '../numberInput';
 import { fromThousandths, splitEqually, toThousandths } from '../split';
 import {
@@ -61,7 +61,7 @@ export function changeCurrency(draft: VisitDraft, currency: string, locale: stri
   function relabelPrice(text: string): string {
     const cents = parseMoney(text, { currency: draft.currency, locale });
     if (cents === null) return text;
-    const numberText = formatNumber(cents / 10 ** getMinorDigitCount(draft.currency), locale);
+    const numberText = formatNumber(toMajorUnits(cents, draft.currency), locale);
     return normalizePriceText(numberText, { currency, locale });
   }
   return {

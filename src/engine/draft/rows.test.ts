@@ -75,6 +75,17 @@ describe('changeProduct', () => {
     expect(row.unitType).toBe('vial');
   });
 
+  it.each([
+    ['juvedermVoluma', 'syringe'],
+    ['botox', 'units'],
+  ])('for %s, gives an amount typed in syringes the unit %s', (productId, expectedUnitType) => {
+    const rows = [
+      createRow({ zoneIds: ['lips'], productId: 'juvederm', amountText: '1', unitType: 'syringe' }),
+    ];
+
+    expect(changeProduct(rows, 0, PRODUCTS.get(productId))[0].unitType).toBe(expectedUnitType);
+  });
+
   it('drops a lot number that came from another row', () => {
     const rows = [createBotoxRow('forehead', 'C48'), createBotoxRow('lips', 'C48')];
 

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { getMinorDigitCount } from '../format';
+import { getMinorDigitCount, toMajorUnits } from '../format';
 import { getProviderName, type Visit, type ZoneRecord } from '../visits';
 import { getZone } from '../zones';
 
@@ -27,8 +27,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
 function formatMajorUnits({ priceCents, currency }: ZoneRecord): string {
-  const digitCount = getMinorDigitCount(currency);
-  return (priceCents / 10 ** digitCount).toFixed(digitCount);
+  return toMajorUnits(priceCents, currency).toFixed(getMinorDigitCount(currency));
 }
 
 /** One row per zone record, oldest visit first. `visits` must be ordered newest first. */

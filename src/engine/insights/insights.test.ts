@@ -19,7 +19,7 @@ import { sumAmountsByZone } from './zoneAmounts';
 
 const deriveVisits = (...fields) => deriveLog({ treatments: fields.map(buildTreatment) }).visits;
 const deriveRecords = (...zones) => deriveVisits({ zones })[0].records;
-const toPairs = (groups) => groups.map(({ label, cents }) => [label, cents]);
+const listLabelledCents = (groups) => groups.map(({ label, cents }) => [label, cents]);
 
 describe('the 90-day window', () => {
   it.each([
@@ -70,7 +70,7 @@ describe('spend', () => {
       { zoneId: 'chin', productId: 'juvedermVolux', priceCents: 200 },
     );
 
-    expect(toPairs(sumSpendByBrand(records))).toEqual([
+    expect(listLabelledCents(sumSpendByBrand(records))).toEqual([
       ['Juvéderm', 400],
       ['Botox', 300],
     ]);
@@ -82,13 +82,13 @@ describe('spend', () => {
       { zoneId: 'lips', productId: 'unknownFiller' },
     );
 
-    expect(toPairs(sumSpendByBrand(records))).toEqual([['Brand unknown', 48000]]);
+    expect(listLabelledCents(sumSpendByBrand(records))).toEqual([['Brand unknown', 48000]]);
   });
 
   it('adds the sides of a pair and names a lone side', () => {
     const records = deriveRecords('cheekL', 'cheekR', 'templeR');
 
-    expect(toPairs(sumSpendByZone(records))).toEqual([
+    expect(listLabelledCents(sumSpendByZone(records))).toEqual([
       ['Cheeks', 48000],
       ['Right temple', 24000],
     ]);
@@ -174,9 +174,13 @@ describe('units per zone', () => {
   });
 
   it('adds 0.1 and 0.2 mL to exactly 0.3 mL', () => {
-    const toVisit = (amount) => ({ zones: [{ productId: 'juvederm', unitType: 'mL', amount }] });
+    const buildVisitFields = (amount) => ({
+      zones: [{ productId: 'juvederm', unitType: 'mL', amount }],
+    });
 
-    expect(getProducts(toVisit(0.1), toVisit(0.2))).toMatchObject([{ amountText: '0.3 mL' }]);
+    expect(getProducts(buildVisitFields(0.1), buildVisitFields(0.2))).toMatchObject([
+      { amountText: '0.3 mL' },
+    ]);
   });
 
   it('gives the amount of each side of a pair', () => {

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { formatEachSide, joinSides } from '../sides';
-import { formatDoseTotals, MISSING_AMOUNTS_TEXT, sumDoses } from '../totals';
+import { formatDoseTotals, MISSING_AMOUNTS_TEXT, sumDoses, UNKNOWN_AMOUNT_TEXT } from '../totals';
 import type { Visit, ZoneRecord } from '../visits';
 import { compareZoneIds, formatZoneList, groupByArea } from '../zones';
 
@@ -25,7 +25,7 @@ function formatTotal(records: readonly ZoneRecord[], locale: string): string {
 function buildProductAmount(records: [ZoneRecord, ...ZoneRecord[]], locale: string): ProductAmount {
   const product = { productId: records[0].productId, productName: records[0].product.brandName };
   const amountText = formatTotal(records, locale);
-  if (amountText === '') return { ...product, amountText: 'Amount unknown', note: null };
+  if (amountText === '') return { ...product, amountText: UNKNOWN_AMOUNT_TEXT, note: null };
   if (sumDoses(records).hasMissingAmount) {
     return { ...product, amountText, note: MISSING_AMOUNTS_TEXT };
   }

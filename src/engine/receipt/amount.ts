@@ -64,7 +64,7 @@ function findNeurotoxinDose(rows: readonly Row[], quantity: Quantity | null): Do
   return printedDose ? { amount: printedDose * count, unitType: 'units' } : null;
 }
 
-/** The syringes or vials named in the description. Some tills call every piece a unit. */
+/** The syringes or vials named in the description. Some receipts call every piece a unit. */
 function findContainerCount(rows: readonly Row[]): number | undefined {
   return (
     findPrintedDose(rows, 'syringe') ??

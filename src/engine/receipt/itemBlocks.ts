@@ -75,7 +75,7 @@ function findSharedHeading({ rows: [heading, ...areaRows] }: ItemBlock, row: Row
 
 /**
  * The row above a product belongs to it when it is the service that the product was used for
- * ("Lip augmentation $600") or, as some tills print it, the product's "2 x 440,00".
+ * ("Lip augmentation $600") or, on some receipts, the product's "2 x 440,00".
  */
 function includeRowAbove(block: ItemBlock, rowAbove: Row | undefined): ItemBlock {
   if (!rowAbove || !canDescribeItem(rowAbove) || rowAbove.prices.length === 0) return block;

@@ -3,7 +3,7 @@ import { listValues } from './phrases';
 import { hasCharge, hasItemCharge, type Row } from './rows';
 import { findPriceNotes } from './vocabulary/items';
 
-/** Tills round a percentage discount, at most to a whole currency unit. */
+/** A percentage discount is rounded, at most to a whole currency unit. */
 const MAX_DISCOUNT_ROUNDING_CENTS = 50;
 
 function listPriceNotes(rows: readonly Row[]): string[] {

@@ -1,6 +1,4 @@
-import { MAX_PRICE_MAJOR_UNITS } from '@/types/limits';
-
-import { getMinorDigitCount } from '../format';
+import { getMaxPriceCents, getMinorDigitCount } from '../format';
 import { parseMoney } from '../numberInput';
 import { findCurrencies } from './currency';
 import { getValueEndingAt, getValueStartingAt, type PhraseMatch } from './phrases';
@@ -39,12 +37,11 @@ const SPACE_GROUPED_NUMBER = /^\d{1,3} \d{3}(,\d\d)?$/;
 const TWO_DECIMALS = /[.,]\d\d$/;
 
 export function readCents(text: string, format: MoneyFormat): number | null {
-  const minorDigitCount = getMinorDigitCount(format.currency);
   // A receipt may not follow the device's locale, and 3 final digits cannot be a 2-digit fraction.
-  const isGroupedInteger = minorDigitCount < 3 && GROUPED_INTEGER.test(text);
+  const isGroupedInteger = getMinorDigitCount(format.currency) < 3 && GROUPED_INTEGER.test(text);
   const unambiguousText = text.replace(isGroupedInteger ? /[.,]/ : MISREAD_GROUP_SEPARATOR, '');
   const cents = parseMoney(unambiguousText, format);
-  return cents !== null && cents <= MAX_PRICE_MAJOR_UNITS * 10 ** minorDigitCount ? cents : null;
+  return cents !== null && cents <= getMaxPriceCents(format.currency) ? cents : null;
 }
 
 /** Maps the index of each number that has a currency mark to the token span of both. */

@@ -1,4 +1,4 @@
-import { getMinorDigitCount } from '../format';
+import { toMajorUnits } from '../format';
 import type { Count } from './counts';
 import type { ItemBlock } from './itemBlocks';
 import type { Price } from './prices';
@@ -37,7 +37,7 @@ function findPriceLikeQuantity(
   const price = prices[followsUnitPrice ? 1 : 0];
   if (!price || price.hasCurrencyMark) return null;
 
-  const value = price.cents / 10 ** getMinorDigitCount(currency);
+  const value = toMajorUnits(price.cents, currency);
   const otherPrices = prices.filter((other) => other !== price);
   const isOnlyUnmarked = columnIndex !== -1 && otherPrices.every((other) => other.hasCurrencyMark);
   return isOnlyUnmarked || isMultiplier(value, otherPrices) ? { kind: 'quantity', value } : null;
