@@ -30,8 +30,8 @@ const MEASURES_AFTER_NON_PRICES = ['units', 'mL', 'syringe', 'vial', 'pieces', '
 
 /** As in "1,250" and "1.250". */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}[.,]\d{3}$/;
-/** The first point of "1.250.00", where OCR confused the two separators. */
-const MISREAD_GROUP_SEPARATOR = /([.,])(?=\d{3}\1\d\d$)/;
+/** Dropped before parsing, since OCR can make it equal the decimal one, as in "1.250.00". */
+const SOLE_GROUP_SEPARATOR = /(?<=^\d+)[.,](?=\d{3}[.,]\d\d$)/;
 /** As in "1 150" and "1 150,00". */
 const SPACE_GROUPED_NUMBER = /^\d{1,3} \d{3}(,\d\d)?$/;
 const TWO_DECIMALS = /[.,]\d\d$/;
@@ -39,7 +39,7 @@ const TWO_DECIMALS = /[.,]\d\d$/;
 export function readCents(text: string, format: MoneyFormat): number | null {
   // A receipt may not follow the device's locale, and 3 final digits cannot be a 2-digit fraction.
   const isGroupedInteger = getMinorDigitCount(format.currency) < 3 && GROUPED_INTEGER.test(text);
-  const unambiguousText = text.replace(isGroupedInteger ? /[.,]/ : MISREAD_GROUP_SEPARATOR, '');
+  const unambiguousText = text.replace(isGroupedInteger ? /[.,]/ : SOLE_GROUP_SEPARATOR, '');
   const cents = parseMoney(unambiguousText, format);
   return cents !== null && cents <= getMaxPriceCents(format.currency) ? cents : null;
 }

@@ -39,6 +39,7 @@ describe('receipt total', () => {
     ['1.250.000,00', 125_000_000],
     ['₹1,20,000.00', 12_000_000],
     ['$1.250.00', 125_000],
+    ['01,250.00', 125_000],
   ])('reads the group separators of %s', (text, expectedCents) => {
     expect(parseTotal([`Total ${text}`])).toBe(expectedCents);
   });
