@@ -59,6 +59,11 @@ describe('item amount', () => {
     ['Voluma x 2 $1,600.00', 2, 'syringe'],
     ['Vollure half syringe $400.00', 0.5, 'syringe'],
     ['Vollure ½ syringe $400.00', 0.5, 'syringe'],
+    ['Vollure 1 1/2 syringe $400.00', 0.5, 'syringe'],
+    ['Vollure 1 1/2 syringes $1,200.00', 1.5, 'syringe'],
+    ['Vollure 1 ½ syringes $1,200.00', 1.5, 'syringe'],
+    ['Vollure one and a half syringes $1,200.00', 1.5, 'syringe'],
+    ['Voluma1ml $800.00', 1, 'mL'],
     ['Sculptra 2 vials $1,700.00', 2, 'vial'],
     ['Volbella Imi $600.00', 1, 'mL'],
   ])('of "%s" is %s %s', (line, amount, unitType) => {
@@ -125,9 +130,12 @@ describe('item lot', () => {
     ]);
   });
 
-  it('is not a charge', () => {
-    expect(parseItems('Botox 20u charge 240.00')).toMatchObject([{ lotNumber: null }]);
-  });
+  it.each(['Botox 20u charge 240.00', 'Botox 20u charge 240'])(
+    'is not the charge in "%s"',
+    (line) => {
+      expect(parseItems(line)).toMatchObject([{ lotNumber: null }]);
+    },
+  );
 });
 
 describe('item zones', () => {

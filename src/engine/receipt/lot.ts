@@ -5,8 +5,10 @@ interface LotMention {
   end: number;
 }
 
+/** The English "Charge 240" is a price. */
+const NO_SHORT_INTEGER_FOLLOWS = String.raw`(?![ :]{1,2}\d{1,4}(?![\w/-]))`;
 /** "Lot" and "Lote", also when misread; "Batch" and "B/N"; the German "Ch.-B." and "Charge". */
-const LABEL = String.raw`[l1I][o0]te?|batch|b\/?n|ch\.? ?-?b|chargen?`;
+const LABEL = String.raw`[l1I][o0]te?|batch|b\/?n|ch\.? ?-?b|chargen?${NO_SHORT_INTEGER_FOLLOWS}`;
 /** A lone N counts only before a separator, since a lot number can start with N. */
 const NUMBER_WORD = String.raw`number|nummer|num|n[or°º]?(?![a-z\d])|n[or]`;
 const SEPARATOR = '[ .:#-]{0,4}';

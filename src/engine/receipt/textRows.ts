@@ -29,6 +29,23 @@ const SPACED_POINT_AFTER_SIGN = /([$£][\d,]{1,9}) ?\. ?(?=\d\d(?!\d))/g;
 /** As in "$240 00" at the end of a row. */
 const MISSING_FINAL_POINT = /([$£][\d,]{1,9}) (?=\d\d$)/;
 
+/** As in "1 1/2 syringes". Before a singular unit, the first number is a quantity column. */
+const MIXED_NUMBER = /\b(\d) 1\/2(?= ?(?:syringes|vials)\b)/gi;
+/** As in "one and a half syringes". */
+const SPELLED_MIXED_NUMBER = /\b(\d|one|two) and (?:a|one) half\b/gi;
+const DIGITS_BY_WORD: Readonly<Record<string, string>> = { one: '1', two: '2' };
+/** As in "Voluma1ml", where the digit would count as a misread letter of the name. */
+const VOLUME_ADJOINING_WORD = /([a-z]{3})(\d(?:[.,]\d+)?ml\b)/gi;
+
+function normalizeDoses(text: string): string {
+  const toDecimal = (_match: string, integerPart: string): string =>
+    `${DIGITS_BY_WORD[integerPart.toLowerCase()] ?? integerPart}.5`;
+  return text
+    .replace(MIXED_NUMBER, toDecimal)
+    .replace(SPELLED_MIXED_NUMBER, toDecimal)
+    .replace(VOLUME_ADJOINING_WORD, '$1 $2');
+}
+
 /** OCR adds a space beside a narrow separator, or reads the separator as a space. */
 function repairPriceSpacing(text: string): string {
   return text
@@ -49,7 +66,7 @@ function cleanLine(line: string): string {
     .replace(/[–—−]/g, '-')
     .replace(LEADER_LINE, ' ')
     .replace(LETTER_SPACED_WORD, (word) => word.replace(/ /g, ''));
-  return repairPriceSpacing(cleanName(text).slice(0, MAX_ROW_LENGTH));
+  return repairPriceSpacing(normalizeDoses(cleanName(text).slice(0, MAX_ROW_LENGTH)));
 }
 
 function readTextRow(text: string): TextRow {
