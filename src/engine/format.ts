@@ -10,6 +10,9 @@ export interface Money {
   currency: string;
 }
 
+// `new Date('YYYY-MM-DD')` is UTC midnight, and the app groups dates by Gregorian month and year.
+const CALENDAR_OPTIONS = { timeZone: 'UTC', calendar: 'gregory' };
+
 const DATE_STYLES = {
   monthDay: { month: 'short', day: 'numeric' },
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -74,11 +77,10 @@ export function formatDate(
   locale: string,
   style: DateStyle = 'medium',
 ): string {
-  // `new Date('YYYY-MM-DD')` is UTC midnight, so formatting in UTC keeps the calendar date.
   return getOrCreate(
     dateFormats,
     `${locale} ${style}`,
-    () => new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+    () => new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], ...CALENDAR_OPTIONS }),
   ).format(new Date(date));
 }
 
