@@ -115,6 +115,12 @@ describe('backup', () => {
   });
 });
 
+it('does not link expo-widgets, which only the iOS widgets use', () => {
+  const packageNames = resolveLinkedModules('android').map(({ packageName }) => packageName);
+
+  expect(packageNames).not.toContain('expo-widgets');
+});
+
 it('raises the AsyncStorage database limit', () => {
   expect(readText(resolvePath('gradle.properties'))).toMatch(/^AsyncStorage_db_size_in_MB=20$/m);
 });
