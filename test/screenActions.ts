@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { FACE_WIDTH } from '@/data/faceGeometry';
-import { FACE_DRAWINGS } from '@/engine/faceMap';
+import { FACE_DRAWINGS } from '@/engine/faceDrawings';
 
 import { settleApp } from './renderApp';
 

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, G, Path, Pattern } from 'react-native-svg';
 import { FACE_MAP_STYLES, HATCH_TILE, type ZoneAppearance } from '@/constants/faceMapStyles';
 import { useColors, useScheme } from '@/constants/theme';
 import { FACE_HEIGHT, FACE_WIDTH } from '@/data/faceGeometry';
-import { FACE_DRAWINGS, THUMBNAIL_DRAWINGS } from '@/engine/faceMap';
+import { FACE_DRAWINGS, THUMBNAIL_DRAWINGS } from '@/engine/faceDrawings';
 import type { FaceLayer } from '@/types/faceGeometry';
 import type { FaceView, ZoneId } from '@/types/zone';
 

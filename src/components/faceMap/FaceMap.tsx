@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
 import { FACE_HEIGHT, FACE_WIDTH } from '@/data/faceGeometry';
-import { findZoneAt } from '@/engine/faceMap';
+import { findZoneAt } from '@/engine/faceHitTest';
 import type { FaceView, ZoneId } from '@/types/zone';
 
 import { FaceDrawing, type FaceDrawingProps } from './FaceDrawing';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Deferred } from '@/components/ui/Deferred';
 import { RADII } from '@/constants/layout';
 import { createStyleHook } from '@/constants/theme';
-import { chooseView } from '@/engine/faceMap';
+import { chooseView } from '@/engine/faceDrawings';
 import type { ZoneId } from '@/types/zone';
 
 import { FaceDrawing } from './FaceDrawing';

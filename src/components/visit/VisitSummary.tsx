@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Stacks';
 import { Stat } from '@/components/ui/Stat';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
-import { chooseView } from '@/engine/faceMap';
+import { chooseView } from '@/engine/faceDrawings';
 import { formatCount, formatDate } from '@/engine/format';
 import {
   formatDoseTotals,

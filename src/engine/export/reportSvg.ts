@@ -5,7 +5,7 @@ import { FACE_HEIGHT, FACE_WIDTH } from '@/data/faceGeometry';
 import type { FaceLayer } from '@/types/faceGeometry';
 import type { FaceView, TreatedZoneState, ZoneId } from '@/types/zone';
 
-import { FACE_DRAWINGS } from '../faceMap';
+import { FACE_DRAWINGS } from '../faceDrawings';
 
 const { roles, zones: zoneStyles, hatch } = FACE_MAP_STYLES.light;
 
