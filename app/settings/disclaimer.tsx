@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Card, RowGroup } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
-import { Mark } from '@/components/ui/Mark';
 import { Screen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stacks';
+import { ScreenIntro } from '@/components/ui/ScreenIntro';
 import { Text } from '@/components/ui/Text';
 import { DISCLAIMER } from '@/constants/disclaimer';
 import { toCalendarDate } from '@/engine/calendarDate';
@@ -19,18 +18,12 @@ export default function DisclaimerScreen(): ReactElement {
   const acceptedOn = disclaimerAcceptedAt && toCalendarDate(new Date(disclaimerAcceptedAt));
 
   return (
-    <Screen header={<StackHeader title="Disclaimer" />}>
-      <Card>
-        <Column gap="sm" align="center">
-          <Mark size={56} />
-          <Text role="heading" variant="subtitle" align="center">
-            A record, not advice
-          </Text>
-          <Text tone="subtle" align="center">
-            {DISCLAIMER}
-          </Text>
-        </Column>
-      </Card>
+    <Screen hasHero header={<StackHeader title="Disclaimer" />}>
+      <ScreenIntro
+        icon="information-circle-outline"
+        title="A record, not advice"
+        message={DISCLAIMER}
+      />
       <RowGroup>
         <ListRow
           icon="hourglass-outline"

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stacks';
+import { TitleAndMessage } from '@/components/ui/TitleAndMessage';
 import { WidgetInstructions } from '@/components/widgets/WidgetInstructions';
 import { WidgetPreview } from '@/components/widgets/WidgetPreview';
 import { useAppSelector } from '@/state/hooks';
@@ -46,12 +47,15 @@ export default function WidgetsScreen(): ReactElement {
           <WidgetInstructions />
         </>
       ) : (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="Your countdown, at a glance"
-          message="With Premium, this widget shows what fades next without opening the app."
-        />
+        <Column justify="center" style={styles.offer}>
+          <TitleAndMessage
+            title="Your countdown, at a glance"
+            message="With Premium, this widget shows what fades next without opening the app."
+          />
+        </Column>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ offer: { flexGrow: 1 } });

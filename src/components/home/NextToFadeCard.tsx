@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
 import { Column, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { CountdownRing } from '@/components/zone/CountdownRing';
@@ -49,7 +50,7 @@ export function NextToFadeCard(): ReactElement {
   const dateText =
     countdown.wearOffDate === today
       ? 'Wears off today'
-      : `wears off ${formatShortDate(countdown.wearOffDate, locale, today)}`;
+      : `wears off ${preventLineBreaks(formatShortDate(countdown.wearOffDate, locale, today))}`;
   return (
     <Card onPress={() => router.navigate(`/zone/${countdown.zoneId}`)} style={styles.card}>
       <Row fill wrap gap="md">

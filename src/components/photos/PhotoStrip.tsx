@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,24 +21,31 @@ interface PhotoStripProps {
   onSelect(photo: VisitPhoto): void;
 }
 
-/** A virtualized row of thumbnails that starts scrolled to the selected one. */
+/** A virtualized row of thumbnails that keeps the selected one in view. */
 export function PhotoStrip({ label, photos, selectedId, onSelect }: PhotoStripProps): ReactElement {
   const styles = useStyles();
   const locale = useAppSelector(selectLocale);
-  const visibleCount = Math.floor(useWindowDimensions().width / ITEM_WIDTH);
+  const visibleCount = Math.floor((useWindowDimensions().width - SPACING.lg) / ITEM_WIDTH);
   const selectedIndex = photos.findIndex(({ id }) => id === selectedId);
   const centeredIndex = selectedIndex - Math.floor(visibleCount / 2);
+  const firstVisibleIndex = Math.max(0, Math.min(centeredIndex, photos.length - visibleCount));
+  const listRef = useRef<FlatList>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: firstVisibleIndex * ITEM_WIDTH });
+  }, [firstVisibleIndex]);
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       role="radiogroup"
       aria-label={label}
       data={photos}
       extraData={selectedId}
       getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
-      initialScrollIndex={Math.max(0, Math.min(centeredIndex, photos.length - visibleCount))}
-      initialNumToRender={visibleCount + 1}
+      initialScrollIndex={firstVisibleIndex}
+      initialNumToRender={visibleCount + 2}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

@@ -8,7 +8,7 @@ interface StatProps {
   label: string;
   value: string;
   caption: string;
-  /** Sizes the column to its text, which must be short. The other stat takes the rest. */
+  /** Sizes the column to its text; a long text moves it to a row of its own. */
   fitsContent?: boolean;
 }
 

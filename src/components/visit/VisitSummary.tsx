@@ -66,6 +66,7 @@ export function VisitSummary({ visit }: { visit: Visit }): ReactElement {
             }
           />
           <Stat
+            fitsContent
             label="Brands"
             value={brands.length > 0 ? formatCount(brands.length, 'brand') : '—'}
             caption={brands.join(', ') || 'Brand unknown'}

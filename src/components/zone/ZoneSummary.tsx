@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { preventLineBreaks } from '@/components/ui/preventLineBreaks';
 import { Row } from '@/components/ui/Stacks';
 import { Stat } from '@/components/ui/Stat';
 import { formatDose, formatProductNames } from '@/engine/doseText';
@@ -29,7 +30,7 @@ export function ZoneSummary({ status }: { status: ZoneStatus }): ReactElement {
         <Stat
           label="Last dose"
           value={formatDose(records, locale)}
-          caption={`${formatProductNames(records)} · ${formatDay(records[0].date)}`}
+          caption={`${formatProductNames(records)} · ${preventLineBreaks(formatDay(records[0].date))}`}
         />
         <Stat
           fitsContent
