@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 import { useColors } from '@/constants/theme';
 
 import { Button } from './Button';
+import { Deferred } from './Deferred';
 import type { Option } from './option';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
@@ -99,15 +100,18 @@ function DialogPickerTrigger<Value extends string>({
       <View aria-hidden style={canStretch && styles.stretched}>
         {children}
       </View>
-      <Picker
-        accessibilityLabel={label}
-        prompt={label}
-        selectedValue={value}
-        onValueChange={(nextValue) => nextValue !== value && onChange(nextValue)}
-        style={styles.overlay}
-      >
-        {renderItems(options)}
-      </Picker>
+      <Deferred>
+        {' '}
+        <Picker
+          accessibilityLabel={label}
+          prompt={label}
+          selectedValue={value}
+          onValueChange={(nextValue) => nextValue !== value && onChange(nextValue)}
+          style={styles.overlay}
+        >
+          {renderItems(options)}
+        </Picker>
+      </Deferred>
     </View>
   );
 }
