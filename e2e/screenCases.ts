@@ -39,8 +39,8 @@ export async function enlargeText(page) {
     });
     for (const { element, fontSize, lineHeight, fontFamily } of sizes) {
       if (fontFamily.includes('ionicons')) continue;
-      // The tab bar caps its labels through `maxFontSizeMultiplier`.
-      const scale = element.closest('[role="tab"]') ? 1.3 : 2;
+      // Tab and chart labels are capped through `maxFontSizeMultiplier`, which the preview ignores.
+      const scale = element.closest('[role="tab"], [aria-label^="Spend by"]') ? 1.3 : 2;
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }

@@ -25,6 +25,16 @@ test('dragging moves the divider of the compare view', async ({ page }) => {
   await expect(slider).toHaveAttribute('aria-valuenow', '25');
 });
 
+test('the photo strip scrolls to keep the selected thumbnail centred', async ({ page }) => {
+  await openApp(page, { scenario: 'premium', path: '/photos' });
+  await pressButton(page, 'Compare photos of Dec 13, 2026');
+  const thumbnails = page.getByRole('radiogroup').last().getByRole('radio');
+
+  await thumbnails.nth(5).click();
+
+  await expect(thumbnails.nth(7)).toBeInViewport({ ratio: 1 });
+});
+
 test('a double tap zooms the photo in the viewer', async ({ page }) => {
   await openApp(page, { scenario: 'premium', path: '/photos' });
   await page.getByRole('button', { name: /^Before photo, Dec 13, 2026/ }).click();
