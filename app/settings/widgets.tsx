@@ -31,6 +31,7 @@ function PrivacyNote(): ReactElement {
 export default function WidgetsScreen(): ReactElement {
   const { canUseWidgets } = useAppSelector(selectAccess);
   const content = useAppSelector(selectWidgetPreview);
+  const preview = <WidgetPreview content={content} hasLaterRows={Platform.OS !== 'android'} />;
   return (
     <Screen
       header={<StackHeader title="Widgets" />}
@@ -40,14 +41,15 @@ export default function WidgetsScreen(): ReactElement {
         )
       }
     >
-      <WidgetPreview content={content} hasLaterRows={Platform.OS !== 'android'} />
       {canUseWidgets ? (
         <>
+          {preview}
           <PrivacyNote />
           <WidgetInstructions />
         </>
       ) : (
-        <Column justify="center" style={styles.offer}>
+        <Column gap="xl" justify="center" style={styles.offer}>
+          {preview}
           <TitleAndMessage
             title="Your countdown, at a glance"
             message="With Premium, this widget shows what fades next without opening the app."
