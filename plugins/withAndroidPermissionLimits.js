@@ -24,7 +24,7 @@ function withStoragePermissionCap(config) {
   });
 }
 
-/** The limits that `android.blockedPermissions` cannot express: per build type and per API level. */
+/** The limits that `android.blockedPermissions` cannot express: per build type and API level. */
 module.exports = function withAndroidPermissionLimits(config) {
   return withPlugins(config, [
     withStoragePermissionCap,

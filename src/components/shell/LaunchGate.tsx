@@ -6,7 +6,7 @@ import { RecoveryScreen } from '@/components/recovery/RecoveryScreen';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { useAppSelector } from '@/state/hooks';
 
-/** Holds the splash screen until fonts and data have loaded. No route renders without a document. */
+/** Holds the splash screen until fonts and data load. No route renders without a document. */
 export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const load = useAppSelector((state) => state.load);

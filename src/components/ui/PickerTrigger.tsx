@@ -21,7 +21,7 @@ export interface PickerProps<Value extends string> {
 interface PickerTriggerProps<Value extends string> extends PickerProps<Value> {
   /** What the closed picker looks like. */
   children: ReactNode;
-  /** Lets `children` fill a stretched trigger. In Yoga it would also stretch a content-sized one. */
+  /** Lets `children` fill a stretched trigger. Yoga would also stretch a content-sized one. */
   canStretch?: boolean;
 }
 

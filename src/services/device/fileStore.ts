@@ -62,7 +62,7 @@ async function clearCache(): Promise<void> {
   await Promise.all(entries.map(async (entry) => entry.delete()));
 }
 
-/** File operations can reset the iOS exclusion flag, so each save calls `excludeFromBackup` again. */
+/** File operations can reset the iOS exclusion flag, so each save calls `excludeFromBackup`. */
 export function createDeviceFileStore(excludeFromBackup: (uri: string) => void): FileStore {
   const privateDirectory = new Directory(Paths.document, PRIVATE_DIRECTORY_NAME);
   privateDirectory.create({ idempotent: true });
