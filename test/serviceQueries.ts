@@ -8,3 +8,7 @@ export function readZoneTreatments(services) {
 export function listReminderDates(services) {
   return services.notifications.pending.map(({ date }) => date);
 }
+
+export function listStoredZoneIds(services) {
+  return readZoneTreatments(services).map((record) => record.zoneId);
+}
