@@ -10,6 +10,12 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   from: LAYERS.slice(0, index + 1),
 }));
 
+/** Neither Jest nor the browser preview reports a stray `{' '}`. */
+const STRING_OUTSIDE_TEXT = {
+  selector:
+    "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=type(string)]",
+  message: 'React Native renders a string only inside Text.',
+};
 const PUSH_MESSAGE = 'Use router.navigate, which opens one screen after a double tap.';
 const NETWORK_MESSAGE = 'Evenfall makes no network requests.';
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
@@ -88,6 +94,7 @@ module.exports = defineConfig([
         { object: 'router', property: 'push', message: PUSH_MESSAGE },
       ],
       'no-restricted-imports': ['error', { paths: RESTRICTED_PACKAGES }],
+      'no-restricted-syntax': ['error', STRING_OUTSIDE_TEXT],
     },
   },
   {

@@ -101,7 +101,6 @@ function DialogPickerTrigger<Value extends string>({
         {children}
       </View>
       <Deferred>
-        {' '}
         <Picker
           accessibilityLabel={label}
           prompt={label}
